@@ -1,0 +1,27 @@
+const minute = 60;
+const hour = 60 * minute;
+const day = 24 * hour;
+
+export const codeChannels = ['SMS', 'POST'] as const;
+export type CodeChannel = (typeof codeChannels)[number];
+
+export const codeRules = {
+  length: 8,
+  /** Without the characters that are taken for one another: 0 O, 1 I L, B 8, S 5, Z 2, U V. */
+  alphabet: '23456789ACDEFGHJKMNPQRTWXY',
+  validSeconds: { SMS: 30 * minute, POST: 30 * day },
+  tries: 5,
+  resendAfterSeconds: minute,
+} as const;
+
+export const passwordRules = { minLength: 10, maxLength: 200 } as const;
+
+export const signInRules = {
+  tries: 5,
+  lockSeconds: 15 * minute,
+  accessTokenSeconds: 15 * minute,
+  /** How long a replaced refresh token still works, for parallel requests and lost replies. */
+  refreshGraceSeconds: minute,
+  idleSeconds: { ownDevice: 90 * day, sharedDevice: hour },
+  staffSeconds: 12 * hour,
+} as const;

@@ -1,0 +1,39 @@
+/** Every reason for which a form or the API refuses a write. */
+export const problemCodes = [
+  'REQUIRED',
+  'INVALID',
+  'TOO_LONG',
+  'NOT_FOUND',
+  'ID_REUSED',
+  'TOO_MANY_REQUESTS',
+  'DATE_INVALID',
+  'DATE_IN_FUTURE',
+  'EMAIL_INVALID',
+  'PHONE_INVALID',
+  'PASSWORD_TOO_SHORT',
+  'PASSWORD_NEEDS_LETTER_AND_DIGIT',
+  'CODE_LENGTH',
+  'CODE_WRONG',
+  'CODE_EXPIRED',
+  'CODE_VOID',
+  'RESEND_TOO_SOON',
+  'CREDENTIALS_WRONG',
+  'SIGN_IN_LOCKED',
+  'SIGN_IN_ENDED',
+  'CHANGED_MEANWHILE',
+  'NOT_ALLOWED',
+] as const;
+
+export type ProblemCode = (typeof problemCodes)[number];
+
+export interface Problem {
+  code: ProblemCode;
+  /** The input field at fault; empty where there is none. */
+  path: string[];
+  retryAfterSeconds?: number;
+}
+
+/** A newer server, or a library, may name a reason that this program does not know. */
+export function toProblemCode(code: string | undefined): ProblemCode {
+  return problemCodes.find((known) => known === code) ?? 'INVALID';
+}

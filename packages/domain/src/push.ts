@@ -1,0 +1,8 @@
+export const pushPlatforms = ['IOS', 'ANDROID', 'WEB'] as const;
+export type PushPlatform = (typeof pushPlatforms)[number];
+
+/** Ids only: a push passes through Apple's and Google's servers. */
+export interface PushPayload {
+  type: 'message';
+  threadId: string;
+}

@@ -1,0 +1,16 @@
+export const workStates = ['NEEDS_ACTION', 'WAITING', 'DONE'] as const;
+export type WorkState = (typeof workStates)[number];
+
+/** What a clerk may do in each state, and where it leads. The back office's buttons come from here. */
+export const workTransitions = {
+  NEEDS_ACTION: { REPLY: 'WAITING', REPLY_AND_CLOSE: 'DONE', CLOSE: 'DONE' },
+  WAITING: { REPLY: 'WAITING', REPLY_AND_CLOSE: 'DONE', CLOSE: 'DONE', REOPEN: 'NEEDS_ACTION' },
+  DONE: { REOPEN: 'NEEDS_ACTION' },
+} as const satisfies Record<WorkState, Record<string, WorkState>>;
+
+export type WorkAction = keyof typeof workTransitions.WAITING;
+
+export function stateAfter(state: WorkState, action: WorkAction): WorkState | undefined {
+  const allowed: Partial<Record<WorkAction, WorkState>> = workTransitions[state];
+  return allowed[action];
+}
