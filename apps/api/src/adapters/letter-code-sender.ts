@@ -1,0 +1,50 @@
+import { dayAt } from '@insurance/domain/calendar';
+import { formats } from '@insurance/domain/formats';
+import { renderLetter } from '../pdf/letter.ts';
+import type { CodeSender, FileStore } from '../ports.ts';
+import { today, type Services } from '../services.ts';
+
+/** Writes each code as a letter into the folder that the post room prints from. */
+export function letterCodeSender(
+  services: Pick<Services, 'insurer' | 'clock'>,
+  printFolder: FileStore,
+): CodeSender {
+  const { insurer } = services;
+  return {
+    smsAvailable: () => false,
+    async send(delivery) {
+      if (delivery.channel !== 'POST') throw new Error('No SMS gateway is set');
+      const { id, code, recipient, customerNumber, expiresAt } = delivery;
+      // The code runs out during its last day, so the letter promises only the day before.
+      const lastFullDay = dayAt(new Date(expiresAt.getTime() - 86_400_000), insurer.timeZone);
+      const pdf = await renderLetter(insurer, {
+        recipient,
+        date: formats.de.day(today(services)),
+        subject: 'Ihr Aktivierungscode',
+        blocks: [
+          { paragraph: `Guten Tag ${recipient.name},` },
+          {
+            paragraph:
+              'öffnen Sie bitte unsere App und wählen Sie „Ich habe einen Code“. Geben Sie dort Ihre Kundennummer und diesen Code ein:',
+          },
+          { emphasis: `${code.slice(0, 4)} ${code.slice(4)}` },
+          {
+            rows: [
+              ['Kundennummer', customerNumber],
+              ['Gültig bis', formats.de.day(lastFullDay)],
+            ],
+          },
+          {
+            paragraph:
+              'Geben Sie den Code an niemanden weiter; wir fragen Sie nie danach. Wenn Sie keinen Code angefordert haben, vernichten Sie bitte diesen Brief.',
+          },
+          { heading: 'In English' },
+          {
+            paragraph: `Open our app, choose “I have a code” and enter your customer number and the code above by ${formats.en.day(lastFullDay)}. Never share the code. If you did not ask for one, please destroy this letter.`,
+          },
+        ],
+      });
+      await printFolder.put(`${id}.pdf`, pdf);
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import fastifyCookie from '@fastify/cookie';
+import fastifyHelmet from '@fastify/helmet';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyError } from 'fastify';
+import { serveDownloads } from './features/files/index.ts';
+import { customerApi } from './graphql/customer-api.ts';
+import { serveGraphQL } from './graphql/endpoint.ts';
+import { staffApi } from './graphql/staff-api.ts';
+import { serveWebApps } from './http/web-apps.ts';
+import type { Services } from './services.ts';
+
+export async function createApp(services: Services, options: { trustedProxies: string[] }) {
+  const loggerInstance: FastifyBaseLogger = services.log;
+  const app = Fastify({
+    loggerInstance,
+    // Addresses can hold signed links.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: options.trustedProxies.length > 0 && options.trustedProxies,
+    requestTimeout: 60_000,
+  });
+
+  app.setErrorHandler((err: FastifyError, request, reply) => {
+    const status = err.statusCode ?? 500;
+    if (status < 500) return reply.status(status).send({ message: err.message });
+    request.log.error({ err }, 'request failed');
+    return reply.status(500).send({ message: 'The request failed. Try again.' });
+  });
+
+  await app.register(fastifyCookie, { hook: false });
+  await app.register(fastifyHelmet, {
+    referrerPolicy: { policy: 'same-origin' },
+    strictTransportSecurity: !services.isDemo,
+    contentSecurityPolicy: {
+      directives: {
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'"],
+        frameAncestors: ["'none'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+
+  app.get('/healthz', () => ({ status: 'alive' }));
+  app.get('/readyz', (_request, reply) =>
+    services.database.ping().then(
+      () => ({ status: 'ready' }),
+      () => reply.status(503).send({ status: 'database unreachable' }),
+    ),
+  );
+
+  serveGraphQL(app, services, customerApi);
+  serveGraphQL(app, services, staffApi);
+  serveDownloads(app, services);
+  await serveWebApps(app);
+  return app;
+}

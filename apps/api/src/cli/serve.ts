@@ -1,0 +1,13 @@
+import { Command } from 'commander';
+import { listen } from './listen.ts';
+import type { Open } from './open-runtime.ts';
+import { withDataOptions, withListenOptions } from './options.ts';
+import type { DataOptions, ListenOptions } from './options.ts';
+
+export const serveCommand = (open: Open) =>
+  withListenOptions(withDataOptions(new Command('serve')))
+    .description('run the real service on the PostgreSQL database in DATABASE_URL')
+    .action(async (options: DataOptions & ListenOptions) => {
+      await using runtime = await open(options, 'live');
+      await listen(runtime, options, (url) => console.log(`Listening on ${url}`));
+    });

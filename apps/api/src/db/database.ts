@@ -1,0 +1,93 @@
+import type { Kysely } from 'kysely';
+import type pg from 'pg';
+import type { Clock } from '../ports.ts';
+import { NotSignedIn } from '../refusal.ts';
+import { entryStatement, type Actor } from './actors.ts';
+import type { Job, JobQueue } from './jobs.ts';
+import { kyselyOn, named } from './statements.ts';
+import type { Tables } from './tables.ts';
+
+export interface Transaction {
+  db: Kysely<Tables>;
+  now: Date;
+  /** The job exists if and only if this transaction commits. */
+  enqueue: <Data extends object>(job: Job<never, Data>, data: Data) => void;
+}
+
+export type Database = ReturnType<typeof createDatabase>;
+
+async function begin(client: pg.PoolClient, actor: Actor) {
+  const { text, values } = entryStatement(actor);
+  const [, entry] = await Promise.all([
+    client.query('begin'),
+    client.query<{ refused?: boolean }>(named('entry', text, values)),
+  ]);
+  if (entry.rows[0]?.refused) throw new NotSignedIn();
+}
+
+/** Sends all that `send` queues on the client in one packet. */
+function together<Result>(client: pg.PoolClient, send: () => Result): Result {
+  // The embedded database has no socket to cork.
+  const socket: Partial<typeof client.connection.stream> = client.connection.stream;
+  socket.cork?.();
+  try {
+    return send();
+  } finally {
+    socket.uncork?.();
+  }
+}
+
+/** The only way to the tables, and each way names its actor. */
+export function createDatabase(pool: pg.Pool, jobs: JobQueue, clock: Clock) {
+  async function withClient<Result>(use: (client: pg.PoolClient) => Promise<Result>) {
+    const client = await pool.connect();
+    let broken = false;
+    try {
+      return await use(client);
+    } catch (error) {
+      await client.query('rollback').catch(() => (broken = true));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
+  return {
+    /** Commits when `work` resolves and rolls back when it throws. Call no outside service in it. */
+    async transaction<Result>(actor: Actor, work: (tx: Transaction) => Promise<Result>) {
+      const queued: { name: string; data: object }[] = [];
+      const result = await withClient(async (client) => {
+        await together(client, () => begin(client, actor));
+        const outcome = await work({
+          db: kyselyOn(client, actor.role),
+          now: clock(),
+          enqueue: ({ name }, data) => queued.push({ name, data }),
+        });
+        // No restricted role may touch the job tables.
+        if (queued.length > 0) await client.query('set local role none');
+        for (const { name, data } of queued) await jobs.add(client, name, data);
+        const { command } = await client.query('commit');
+        if (command !== 'COMMIT') throw new Error('A statement failed and its error was swallowed');
+        return outcome;
+      });
+      for (const { name } of queued) jobs.wake(name);
+      return result;
+    },
+
+    /** One statement as the actor, in one round trip. Gives its only row as an array. */
+    selectRow(actor: Actor, text: string, values: unknown[]) {
+      return withClient(async (client) => {
+        const [, result] = await together(client, () =>
+          Promise.all([
+            begin(client, actor),
+            client.query<unknown[]>({ ...named(actor.role, text, values), rowMode: 'array' }),
+            client.query('commit'),
+          ]),
+        );
+        return result.rows[0] ?? [];
+      });
+    },
+
+    ping: () => pool.query('select 1'),
+  };
+}

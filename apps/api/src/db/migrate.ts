@@ -1,0 +1,34 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Migrator, type Migration } from 'kysely/migration';
+import type pg from 'pg';
+import { Mistake } from '../mistake.ts';
+
+const folder = new URL('../../migrations/', import.meta.url);
+
+async function getMigrations(): Promise<Record<string, Migration>> {
+  const files = (await readdir(folder)).filter((file) => file.endsWith('.sql'));
+  const fromFile = (file: string): Migration => ({
+    async up(db) {
+      await sql.raw(await readFile(new URL(file, folder), 'utf8')).execute(db);
+    },
+  });
+  return Object.fromEntries(files.map((file) => [file.replace('.sql', ''), fromFile(file)]));
+}
+
+/** Applies all pending migrations in one transaction, under a lock that other servers wait for. */
+export async function migrate(pool: pg.Pool) {
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations },
+    migrationTableName: 'migrations',
+    migrationLockTableName: 'migrations_lock',
+  }).migrateToLatest();
+  if (!error) return;
+  const { message, code } = error as Error & { code?: string };
+  const insufficientPrivilege = '42501';
+  const advice =
+    code === insufficientPrivilege ? '. Its user must own the database and have CREATEROLE.' : '';
+  throw new Mistake(`Cannot migrate the database: ${message}${advice}`);
+}

@@ -1,0 +1,99 @@
+import { GraphQLError } from 'graphql';
+import { LRUCache } from 'lru-cache';
+import type { Actor } from './actors.ts';
+import type { Database } from './database.ts';
+import type { Read } from './reads.ts';
+
+interface Wanted {
+  id: number;
+  text: string;
+  values: unknown[];
+  settle: PromiseWithResolvers<unknown>;
+}
+
+/** A page of 100 items with two look-ups each fits; nested pages under many aliases do not. */
+const maxReadsPerRequest = 250;
+
+const statements = new LRUCache<string, string>({
+  maxSize: 4_000_000,
+  sizeCalculation: (text) => text.length,
+});
+
+function statementFor(batch: Wanted[]) {
+  const key = batch.map(({ id }) => id).join();
+  let statement = statements.get(key);
+  if (statement === undefined) {
+    let offset = 0;
+    const columns = batch.map(({ text, values }) => {
+      const shifted = text.replace(/\$(\d+)/g, (_match, index) => `$${Number(index) + offset}`);
+      offset += values.length;
+      return `(select coalesce(json_agg(found), '[]') from (${shifted}) found)`;
+    });
+    statement = `select ${columns.join(', ')}`;
+    statements.set(key, statement);
+  }
+  return statement;
+}
+
+/**
+ * Serves one request. Reads that are asked for in the same tick go to the database as one
+ * statement, and a repeated read is answered from the first.
+ */
+export class Reader {
+  readonly #database: Database;
+  readonly #actor: Actor;
+  readonly #answers = new Map<string, Promise<unknown>>();
+  #batch: Wanted[] = [];
+  #count = 0;
+
+  constructor(database: Database, actor: Actor) {
+    this.#database = database;
+    this.#actor = actor;
+  }
+
+  all<Params, Row>({ id, text, values }: Read<Params, Row>, params: NoInfer<Params>) {
+    const filled = values(params);
+    const key = `${id}${JSON.stringify(filled)}`;
+    let answer = this.#answers.get(key);
+    if (!answer) {
+      if (++this.#count > maxReadsPerRequest) {
+        throw new GraphQLError(`The query needs more than ${maxReadsPerRequest} look-ups.`);
+      }
+      const settle = Promise.withResolvers();
+      if (this.#batch.push({ id, text, values: filled, settle }) === 1) {
+        setImmediate(() => void this.#flush());
+      }
+      answer = settle.promise;
+      this.#answers.set(key, answer);
+    }
+    return answer as Promise<Row[]>;
+  }
+
+  async first<Params, Row>(read: Read<Params, Row>, params: NoInfer<Params>) {
+    return (await this.all(read, params))[0] ?? null;
+  }
+
+  /** For a row that the schema's foreign keys guarantee. */
+  async one<Params, Row>(read: Read<Params, Row>, params: NoInfer<Params>) {
+    const [row] = await this.all(read, params);
+    if (row === undefined) throw new Error('A row that must exist was not found');
+    return row;
+  }
+
+  /** A write makes earlier answers stale. */
+  forget() {
+    this.#answers.clear();
+  }
+
+  async #flush() {
+    const batch = this.#batch.sort((a, b) => a.id - b.id);
+    this.#batch = [];
+    try {
+      const values = batch.flatMap((wanted) => wanted.values);
+      const row = await this.#database.selectRow(this.#actor, statementFor(batch), values);
+      batch.forEach(({ settle }, column) => settle.resolve(row[column]));
+    } catch (error) {
+      for (const { settle } of batch) settle.reject(error);
+    }
+  }
+}

@@ -1,0 +1,131 @@
+import type { CodeChannel } from '@insurance/domain/access-rules';
+import type { Day } from '@insurance/domain/calendar';
+import type {
+  ContractKind,
+  ContractStatus,
+  CoverageLine,
+  PaymentInterval,
+} from '@insurance/domain/contracts';
+import type { Sender } from '@insurance/domain/inbox-rules';
+import type { OpeningPeriod } from '@insurance/domain/opening-hours';
+import type { PushPayload, PushPlatform } from '@insurance/domain/push';
+import type { WorkState } from '@insurance/domain/work-items';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
+
+/** Written as JSON text, because the driver would turn an array into a PostgreSQL array. */
+type Json<Value> = ColumnType<Value, string | undefined, string>;
+
+interface CustomerRow {
+  customer_id: string;
+  id: Generated<string>;
+}
+
+export interface Tables {
+  installation: {
+    kind: 'demo' | 'live';
+    seeded: Generated<boolean>;
+    holds_imported_rows: Generated<boolean>;
+  };
+  agencies: {
+    id: Generated<string>;
+    number: string;
+    name: string;
+    phone: string | null;
+    email: string | null;
+    street: string | null;
+    postcode: string | null;
+    city: string | null;
+    hours: Json<OpeningPeriod[]>;
+  };
+  customers: {
+    id: Generated<string>;
+    number: string;
+    agency_id: string;
+    title: string | null;
+    first_name: string | null;
+    last_name: string;
+    name: GeneratedAlways<string>;
+    birth_date: Day | null;
+    street: string | null;
+    postcode: string | null;
+    city: string | null;
+    country: string;
+    email: string | null;
+    phone: string | null;
+    invented: Generated<boolean>;
+  };
+  contracts: CustomerRow & {
+    number: string;
+    product: string | null;
+    kind: ContractKind;
+    status: ContractStatus;
+    start_date: Day;
+    end_date: Day | null;
+    annual_premium_cents: number;
+    premium_includes_tax: boolean;
+    payment_interval: PaymentInterval;
+    insured_object: string | null;
+    coverage: Json<CoverageLine[]>;
+  };
+  accounts: {
+    customer_id: string;
+    password_hash: string;
+    activated_at: Date;
+    login_email: string | null;
+    unconfirmed_email: string | null;
+    unconfirmed_phone: string | null;
+  };
+  activation_codes: CustomerRow & {
+    channel: CodeChannel;
+    code_hash: string | null;
+    expires_at: Date;
+    tries: Generated<number>;
+    typed_email: string | null;
+    typed_phone: string | null;
+  };
+  sign_ins: CustomerRow & {
+    own_device: boolean;
+    generation: Generated<number>;
+    created_at: Date;
+    refreshed_at: Date;
+    expires_at: Date;
+  };
+  staff: {
+    id: Generated<string>;
+    agency_id: string;
+    email: string;
+    name: string;
+    password_hash: string;
+  };
+  staff_sign_ins: { token_hash: string; staff_id: string; expires_at: Date };
+  client_writes: CustomerRow & { fingerprint: string };
+  threads: CustomerRow & { subject: string; updated_at: Date; unread: Generated<number> };
+  messages: CustomerRow & {
+    thread_id: string;
+    sender: Sender;
+    author_name: string | null;
+    body: string;
+    sent_at: Date;
+  };
+  work_items: CustomerRow & {
+    agency_id: string;
+    thread_id: string;
+    state: WorkState;
+    since: Date;
+    version: Generated<number>;
+  };
+  push_devices: { customer_id: string; sign_in_id: string; platform: PushPlatform; token: string };
+  stored_pushes: CustomerRow & {
+    sign_in_id: string;
+    payload: Json<PushPayload>;
+    created_at: Date;
+  };
+  files: CustomerRow & { key: string; name: string; mime: string; size_bytes: number };
+  documents: CustomerRow & {
+    contract_id: string | null;
+    file_id: string;
+    type: 'POLICY' | 'INVOICE' | 'LETTER' | 'UPLOAD';
+    title: string;
+    created_at: Date;
+  };
+}

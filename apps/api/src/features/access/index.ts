@@ -1,0 +1,3 @@
+export { sendActivationCode } from './codes.ts';
+export { asGuessFrom, checkPassword, hashPassword } from './passwords.ts';
+export { confirmSignIn, identifyCustomer } from './tokens.ts';

@@ -1,0 +1,5 @@
+import { forAnyCaller } from '../../graphql/builder.ts';
+import { builder } from '../../graphql/customer-builder.ts';
+import { defineContracts } from './types.ts';
+
+defineContracts(forAnyCaller(builder));

@@ -1,0 +1,1 @@
+export { publishDocument, storePdf } from './publish-document.ts';

@@ -1,0 +1,2 @@
+export { serveDownloads } from './downloads.ts';
+export { signedLink } from './links.ts';

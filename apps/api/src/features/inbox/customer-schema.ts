@@ -1,0 +1,71 @@
+import { forAnyCaller, outcome } from '../../graphql/builder.ts';
+import { builder } from '../../graphql/customer-builder.ts';
+import { idArg, page, pageArgs } from '../../graphql/pages.ts';
+import { connectionType, outcomeType } from '../../graphql/wrappers.ts';
+import { markReadUpTo } from './mark-read.ts';
+import { messageById, threadById, threadsOfCustomer, unreadOfCustomer } from './queries.ts';
+import { sendMessage } from './send-message.ts';
+import { defineThreads } from './types.ts';
+
+const { Message, Thread } = defineThreads(forAnyCaller(builder));
+const ThreadConnection = connectionType(builder, Thread);
+const MessageOutcome = outcomeType(builder, 'message', Message);
+const ThreadOutcome = outcomeType(builder, 'thread', Thread);
+
+const SendMessageInput = builder.inputType('SendMessageInput', {
+  fields: (t) => ({
+    id: t.id({
+      required: true,
+      description: 'A UUID made by the client. The same write again returns the first result.',
+    }),
+    threadId: t.id({ description: 'Left out to start a conversation.' }),
+    subject: t.string(),
+    body: t.string({ required: true }),
+  }),
+});
+
+builder.objectFields('Customer', (t) => ({
+  threads: t.field({
+    type: ThreadConnection,
+    args: pageArgs(t.arg),
+    resolve: ({ customerId }, args, { read }) =>
+      page(args, (keyset) => read.all(threadsOfCustomer, { customerId, ...keyset })),
+  }),
+  thread: t.field({
+    type: Thread,
+    nullable: true,
+    args: { id: t.arg.id({ required: true }) },
+    resolve: ({ customerId }, { id }, { read }) =>
+      read.first(threadById, { customerId, threadId: idArg(id) }),
+  }),
+  unreadMessages: t.int({
+    resolve: async (customer, _args, { read }) =>
+      (await read.one(unreadOfCustomer, customer)).count,
+  }),
+}));
+
+builder.mutationFields((t) => ({
+  sendMessage: t.field({
+    type: MessageOutcome,
+    args: { input: t.arg({ type: SendMessageInput, required: true }) },
+    resolve: (_root, { input }, context) =>
+      outcome(async () => {
+        const { customerId } = context.caller;
+        const id = await context.write((tx) => sendMessage(tx, customerId, input));
+        return context.read.one(messageById, { customerId, id });
+      }),
+  }),
+  markRead: t.field({
+    type: ThreadOutcome,
+    description: 'Marks a thread as read up to and including this message.',
+    args: { messageId: t.arg.id({ required: true }) },
+    resolve: (_root, { messageId }, context) =>
+      outcome(async () => {
+        const { customerId } = context.caller;
+        const threadId = await context.write((tx) =>
+          markReadUpTo(tx, customerId, idArg(messageId)),
+        );
+        return context.read.one(threadById, { customerId, threadId });
+      }),
+  }),
+}));

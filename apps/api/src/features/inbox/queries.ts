@@ -1,0 +1,62 @@
+import { sql, type QueryCreator } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { paged, type Keyset } from '../../db/keyset.ts';
+import { defineRead, type Slots } from '../../db/reads.ts';
+import type { Tables } from '../../db/tables.ts';
+
+type OfCustomer<More = object> = Slots<{ customerId: string } & More>;
+
+const previewLength = 160;
+
+const threads = (db: QueryCreator<Tables>, { customerId }: OfCustomer) =>
+  db
+    .selectFrom('threads')
+    .select(['id', 'customer_id as customerId', 'subject', 'updated_at as updatedAt', 'unread'])
+    .select((eb) =>
+      jsonObjectFrom(
+        eb
+          .selectFrom('messages')
+          .select(['sender', sql<string>`left(body, ${sql.lit(previewLength)})`.as('text')])
+          .whereRef('messages.customer_id', '=', 'threads.customer_id')
+          .whereRef('messages.thread_id', '=', 'threads.id')
+          .orderBy('sent_at', 'desc')
+          .limit(sql.lit(1)),
+      )
+        .$notNull()
+        .as('preview'),
+    )
+    .where('customer_id', '=', customerId);
+
+export const threadsOfCustomer = defineRead((db, slots: OfCustomer<Keyset>) =>
+  paged(threads(db, slots), { by: 'threads.updated_at' }, slots),
+);
+
+export const threadById = defineRead((db, slots: OfCustomer<{ threadId: string }>) =>
+  threads(db, slots).where('id', '=', slots.threadId),
+);
+
+export const unreadOfCustomer = defineRead((db, { customerId }: OfCustomer) =>
+  db
+    .selectFrom('threads')
+    .select(sql<number>`coalesce(sum(unread), 0)`.as('count'))
+    .where('customer_id', '=', customerId),
+);
+
+const messages = (db: QueryCreator<Tables>, { customerId }: OfCustomer) =>
+  db
+    .selectFrom('messages')
+    .select(['id', 'thread_id as threadId', 'sender', 'author_name as authorName'])
+    .select(['body', 'sent_at as sentAt'])
+    .where('customer_id', '=', customerId);
+
+export const messagesOfThread = defineRead((db, slots: OfCustomer<{ threadId: string } & Keyset>) =>
+  paged(
+    messages(db, slots).where('thread_id', '=', slots.threadId),
+    { by: 'messages.sent_at' },
+    slots,
+  ),
+);
+
+export const messageById = defineRead((db, slots: OfCustomer<{ id: string }>) =>
+  messages(db, slots).where('id', '=', slots.id),
+);

@@ -1,0 +1,35 @@
+import type { Insurer } from '../../config.ts';
+import { publicField, type Builder } from '../../graphql/builder.ts';
+
+export function defineInsurer(builder: Builder) {
+  const Brand = builder.objectRef<Insurer['brand']>('Brand').implement({
+    description: 'The brand colour for each colour scheme, as #RRGGBB.',
+    fields: (t) => ({ light: t.exposeString('light'), dark: t.exposeString('dark') }),
+  });
+
+  const InsurerType = builder.objectRef<Insurer>('Insurer').implement({
+    fields: (t) => ({
+      name: t.exposeString('name'),
+      servicePhone: t.exposeString('servicePhone', { nullable: true }),
+      timeZone: t.exposeString('timeZone'),
+      country: t.exposeString('country'),
+      brand: t.expose('brand', { type: Brand }),
+      isDemo: t.boolean({
+        description: 'The insurer and its people are invented.',
+        resolve: (_insurer, _args, { services }) => services.isDemo,
+      }),
+      smsAvailable: t.boolean({
+        description: 'While false, codes go by post.',
+        resolve: (_insurer, _args, { services }) => services.codeSender.smsAvailable(),
+      }),
+    }),
+  });
+
+  builder.queryField('insurer', (t) =>
+    t.field({
+      type: InsurerType,
+      extensions: publicField,
+      resolve: (_root, _args, { services }) => services.insurer,
+    }),
+  );
+}

@@ -1,0 +1,45 @@
+import { pushPlatforms } from '@insurance/domain/push';
+import type { RowOf } from '../../db/reads.ts';
+import { outcome } from '../../graphql/builder.ts';
+import { builder } from '../../graphql/customer-builder.ts';
+import { acknowledgePushes, registerPushToken, storedPushes } from './devices.ts';
+
+const PushPlatform = builder.enumType('PushPlatform', { values: pushPlatforms });
+
+const Push = builder.objectRef<RowOf<typeof storedPushes>>('Push').implement({
+  fields: (t) => ({
+    id: t.exposeID('id'),
+    type: t.string({ resolve: ({ payload }) => payload.type }),
+    threadId: t.id({ nullable: true, resolve: ({ payload }) => payload.threadId }),
+  }),
+});
+
+const PushTokenInput = builder.inputType('PushTokenInput', {
+  fields: (t) => ({
+    token: t.string({ required: true }),
+    platform: t.field({ type: PushPlatform, required: true }),
+  }),
+});
+
+builder.objectField('Customer', 'pushes', (t) =>
+  t.field({
+    type: [Push],
+    description: 'Pushes that the local sender keeps for this device until it acknowledges them.',
+    resolve: (_customer, _args, { read, caller }) => read.all(storedPushes, caller),
+  }),
+);
+
+builder.mutationFields((t) => ({
+  registerPushToken: t.field({
+    type: 'Outcome',
+    args: { input: t.arg({ type: PushTokenInput, required: true }) },
+    resolve: (_root, { input }, { services, caller }) =>
+      outcome(() => registerPushToken(services, caller, input)),
+  }),
+  acknowledgePushes: t.field({
+    type: 'Outcome',
+    args: { ids: t.arg.idList({ required: true }) },
+    resolve: (_root, args, context) =>
+      outcome(() => context.write((tx) => acknowledgePushes(tx, context.caller, args))),
+  }),
+}));

@@ -1,0 +1,44 @@
+import type { RowOf } from '../../db/reads.ts';
+import type { Builder } from '../../graphql/builder.ts';
+import type { Context } from '../../graphql/context.ts';
+import { profile } from './queries.ts';
+
+interface AddressParts {
+  street: string | null;
+  postcode: string | null;
+  city: string | null;
+  country?: string;
+}
+
+const fromProfile =
+  <Key extends keyof RowOf<typeof profile>>(key: Key) =>
+  async (customer: { customerId: string }, _args: object, { read }: Context) =>
+    (await read.one(profile, customer))[key];
+
+export function defineProfile(builder: Builder) {
+  const Address = builder.objectRef<AddressParts>('Address').implement({
+    fields: (t) => ({
+      street: t.exposeString('street', { nullable: true }),
+      postcode: t.exposeString('postcode', { nullable: true }),
+      city: t.exposeString('city', { nullable: true }),
+      country: t.string({
+        resolve: ({ country }, _args, { services }) => country ?? services.insurer.country,
+      }),
+    }),
+  });
+
+  builder.objectFields('Customer', (t) => ({
+    id: t.exposeID('customerId'),
+    customerNumber: t.string({ resolve: fromProfile('number') }),
+    name: t.string({ resolve: fromProfile('name') }),
+    birthDate: t.field({ type: 'Date', nullable: true, resolve: fromProfile('birthDate') }),
+    email: t.string({ nullable: true, resolve: fromProfile('email') }),
+    phone: t.string({ nullable: true, resolve: fromProfile('phone') }),
+    address: t.field({
+      type: Address,
+      resolve: (customer, _args, { read }) => read.one(profile, customer),
+    }),
+  }));
+
+  return { Address };
+}

@@ -1,0 +1,2 @@
+export { addClerk } from './add-clerk.ts';
+export { identifyClerk } from './sign-in.ts';

@@ -1,0 +1,35 @@
+import type { Actor } from '../db/actors.ts';
+import type { Transaction } from '../db/database.ts';
+import { Reader } from '../db/reader.ts';
+import type { Exchange } from '../http/exchange.ts';
+import { NotSignedIn } from '../refusal.ts';
+import type { Services } from '../services.ts';
+
+/** What a resolver gets. All that touches data goes through the caller, and fails without one. */
+export class Context<Caller extends Actor = Actor> {
+  readonly services: Services;
+  readonly http: Exchange;
+  readonly #caller: Caller | null;
+  #reader: Reader | undefined;
+
+  constructor(services: Services, http: Exchange, caller: Caller | null) {
+    this.services = services;
+    this.http = http;
+    this.#caller = caller;
+  }
+
+  get caller(): Caller {
+    if (!this.#caller) throw new NotSignedIn();
+    return this.#caller;
+  }
+
+  get read(): Reader {
+    return (this.#reader ??= new Reader(this.services.database, this.caller));
+  }
+
+  async write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    const result = await this.services.database.transaction(this.caller, work);
+    this.#reader?.forget();
+    return result;
+  }
+}

@@ -1,0 +1,18 @@
+import '../features/access/customer-schema.ts';
+import '../features/contracts/customer-schema.ts';
+import '../features/documents/customer-schema.ts';
+import '../features/inbox/customer-schema.ts';
+import '../features/insurer/customer-schema.ts';
+import '../features/notifications/customer-schema.ts';
+import '../features/profile/customer-schema.ts';
+import type { SignedInCustomer } from '../db/actors.ts';
+import { confirmSignIn, identifyCustomer } from '../features/access/index.ts';
+import { builder } from './customer-builder.ts';
+import type { Endpoint } from './endpoint.ts';
+
+export const customerApi: Endpoint<SignedInCustomer> = {
+  path: '/graphql',
+  schema: builder.toSchema(),
+  identify: identifyCustomer,
+  confirm: confirmSignIn,
+};

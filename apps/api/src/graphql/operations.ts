@@ -1,0 +1,89 @@
+import { costLimitRule } from '@escape.tech/graphql-armor-cost-limit';
+import { maxAliasesRule } from '@escape.tech/graphql-armor-max-aliases';
+import { maxDepthRule } from '@escape.tech/graphql-armor-max-depth';
+import {
+  getOperationAST,
+  GraphQLError,
+  OperationTypeNode,
+  parse,
+  separateOperations,
+  specifiedRules,
+  TypeInfo,
+  validate,
+  visit,
+  visitWithTypeInfo,
+  type DocumentNode,
+  type GraphQLSchema,
+} from 'graphql';
+import { compileQuery, isCompiledQuery, type CompiledQuery } from 'graphql-jit';
+import { LRUCache } from 'lru-cache';
+
+export interface Operation {
+  document: DocumentNode;
+  needsSignIn: boolean;
+  writes: boolean;
+  run: CompiledQuery['query'];
+}
+
+const maxLexicalTokens = 2000;
+const limitRules = [
+  maxDepthRule({ n: 12, flattenFragments: true }),
+  maxAliasesRule({ n: 20 }),
+  costLimitRule({ maxCost: 250_000, depthCostFactor: 1, flattenFragments: true }),
+];
+
+function touchesPrivateRootField(schema: GraphQLSchema, document: DocumentNode) {
+  const roots: unknown[] = [schema.getQueryType(), schema.getMutationType()];
+  const types = new TypeInfo(schema);
+  let found = false;
+  const visitor = visitWithTypeInfo(types, {
+    Field({ name }) {
+      const isRoot = roots.includes(types.getParentType()) && !name.value.startsWith('__');
+      if (isRoot && !types.getFieldDef()?.extensions.public) found = true;
+    },
+  });
+  visit(document, visitor);
+  return found;
+}
+
+function prepare(schema: GraphQLSchema, query: string, name: string | undefined) {
+  const whole = parse(query, { maxLexicalTokens });
+  const errors = validate(schema, whole, [...specifiedRules, ...limitRules], { maxErrors: 10 });
+  if (errors.length > 0) return errors;
+
+  const chosen = getOperationAST(whole, name);
+  const document = chosen && separateOperations(whole)[chosen.name?.value ?? ''];
+  if (!document) return [new GraphQLError('`operationName` must name one of the operations.')];
+
+  const compiled = compileQuery(schema, document, name);
+  if (!isCompiledQuery(compiled)) return compiled.errors ?? [];
+  return {
+    document,
+    needsSignIn: touchesPrivateRootField(schema, document),
+    writes: chosen.operation === OperationTypeNode.MUTATION,
+    run: compiled.query,
+  };
+}
+
+/** Parses, validates and compiles each distinct query once. */
+export function operationsOf(schema: GraphQLSchema) {
+  const cache = new LRUCache<string, Operation>({
+    max: 500,
+    maxSize: 1_000_000,
+    sizeCalculation: (_operation, key) => key.length,
+  });
+  return (query: string, name: string | undefined): Operation | readonly GraphQLError[] => {
+    const key = `${name?.length ?? 0} ${name ?? ''}${query}`;
+    const known = cache.get(key);
+    if (known) return known;
+    try {
+      const prepared = prepare(schema, query, name);
+      if ('run' in prepared) cache.set(key, prepared);
+      return prepared;
+    } catch (error) {
+      // The parser and the limit rules throw their verdict.
+      if (error instanceof GraphQLError) return [error];
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,55 @@
+import type {} from '@fastify/cookie';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+export interface CookieName {
+  name: string;
+  path: string;
+}
+
+/** What resolvers may know of the HTTP request, and do to its reply. */
+export class Exchange {
+  readonly #request: FastifyRequest;
+  readonly #reply: FastifyReply;
+  readonly #secure: boolean;
+
+  constructor(request: FastifyRequest, reply: FastifyReply, { secure }: { secure: boolean }) {
+    this.#request = request;
+    this.#reply = reply;
+    this.#secure = secure;
+  }
+
+  get address() {
+    return this.#request.ip;
+  }
+
+  get isBrowser() {
+    return this.#request.headers.origin !== undefined;
+  }
+
+  get bearerToken() {
+    return /^Bearer +(\S+)$/i.exec(this.#request.headers.authorization ?? '')?.[1];
+  }
+
+  /** A cookie counts only when our own pages sent it. Every POST that gets here is JSON. */
+  cookie({ name }: CookieName) {
+    const { method, headers, host, server } = this.#request;
+    if (method !== 'POST' || URL.parse(headers.origin ?? '')?.host !== host) return undefined;
+    return server.parseCookie(headers.cookie ?? '')[name];
+  }
+
+  /** Without `keepSeconds`, the cookie ends with the browser. */
+  setCookie({ name, path }: CookieName, value: string, keepSeconds?: number) {
+    const cookie = this.#request.server.serializeCookie(name, value, {
+      path,
+      maxAge: keepSeconds,
+      httpOnly: true,
+      sameSite: 'strict',
+      secure: this.#secure,
+    });
+    void this.#reply.header('set-cookie', cookie);
+  }
+
+  clearCookie(cookie: CookieName) {
+    this.setCookie(cookie, '', 0);
+  }
+}

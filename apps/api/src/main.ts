@@ -1,0 +1,42 @@
+import { join } from 'node:path';
+import { Command } from 'commander';
+import { consoleCodeSender } from './adapters/console-code-sender.ts';
+import { diskFileStore } from './adapters/disk-file-store.ts';
+import { letterCodeSender } from './adapters/letter-code-sender.ts';
+import { storedPushSender } from './adapters/stored-push-sender.ts';
+import { addClerkCommand } from './cli/add-clerk.ts';
+import { demoCommand } from './cli/demo.ts';
+import { openRuntime, type AdaptersIn, type Open } from './cli/open-runtime.ts';
+import { serveCommand } from './cli/serve.ts';
+import { Mistake } from './mistake.ts';
+
+const adaptersIn: AdaptersIn = (dataFolder) => (base) => {
+  const files = diskFileStore(join(dataFolder, 'files'));
+  if (base.isDemo) {
+    return {
+      files,
+      codeSender: consoleCodeSender(console.log),
+      pushSender: storedPushSender(base.database),
+    };
+  }
+  return { files, codeSender: letterCodeSender(base, diskFileStore(join(dataFolder, 'letters'))) };
+};
+
+const open: Open = (options, kind) => openRuntime(adaptersIn, options, kind);
+
+const program = new Command('insurance-service').description(
+  "An insurer's self-service app, its API and the agencies' back office.",
+);
+for (const command of [demoCommand, serveCommand, addClerkCommand]) {
+  program.addCommand(command(open));
+}
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A failed system call, such as a folder without permission, names its own cause.
+  const isSystemError = error instanceof Error && 'syscall' in error;
+  if (!(error instanceof Mistake) && !isSystemError) throw error;
+  console.error(`error: ${error.message}`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,51 @@
+import type { Logger } from 'pino';
+import type { Insurer } from './config.ts';
+import { createDatabase } from './db/database.ts';
+import { openJobQueue, type Job } from './db/jobs.ts';
+import { createLimits } from './db/limits.ts';
+import { sendActivationCode } from './features/access/index.ts';
+import { sendPush } from './features/notifications/index.ts';
+import type { Installation } from './installation/open.ts';
+import type { Clock } from './ports.ts';
+import type { Adapters, Services } from './services.ts';
+
+const allJobs: Job<Services, object>[] = [sendActivationCode, sendPush];
+
+export type AdapterFactory = (base: Omit<Services, keyof Adapters>) => Adapters;
+
+interface Parts {
+  installation: Installation;
+  insurer: Insurer;
+  clock: Clock;
+  log: Logger;
+  adapters: AdapterFactory;
+}
+
+export async function startRuntime({ installation, insurer, clock, log, adapters }: Parts) {
+  const { connection, keys, kind } = installation;
+  const queue = await openJobQueue(connection, log);
+  for (const job of allJobs) await queue.declare(job);
+
+  const base = {
+    isDemo: kind === 'demo',
+    insurer,
+    clock,
+    log,
+    keys,
+    database: createDatabase(connection.pool, queue, clock),
+    limits: createLimits(connection.pool, keys),
+  };
+  const services: Services = { ...base, ...adapters(base) };
+
+  return {
+    services,
+    /** Servers work on jobs; other commands only add to them. */
+    async workOnJobs() {
+      for (const job of allJobs) await queue.work(job, services);
+    },
+    stop: async () => {
+      await queue.stop();
+      await connection.close();
+    },
+  };
+}

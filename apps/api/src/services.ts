@@ -1,0 +1,31 @@
+import { dayAt } from '@insurance/domain/calendar';
+import type { Logger } from 'pino';
+import type { Insurer } from './config.ts';
+import type { Database } from './db/database.ts';
+import type { Limits } from './db/limits.ts';
+import type { Keys } from './installation/keys.ts';
+import type { Clock, CodeSender, FileStore, PushSender } from './ports.ts';
+
+export interface Adapters {
+  codeSender: CodeSender;
+  /** Without one, the app learns of news at its next sync. */
+  pushSender?: PushSender;
+  files: FileStore;
+}
+
+/** All that a use case may reach. */
+export interface Services extends Adapters {
+  isDemo: boolean;
+  insurer: Insurer;
+  clock: Clock;
+  database: Database;
+  limits: Limits;
+  keys: Keys;
+  log: Logger;
+}
+
+export const today = ({ clock, insurer }: Pick<Services, 'clock' | 'insurer'>) =>
+  dayAt(clock(), insurer.timeZone);
+
+export const secondsAfter = (instant: Date, seconds: number) =>
+  new Date(instant.getTime() + seconds * 1000);

@@ -1,0 +1,34 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { startDemo } from '@insurance/test-support/demo';
+import { test as base, expect } from '@playwright/test';
+
+/** Each test has a demo server of its own, and fails on any error that one of its pages throws. */
+export const test = base.extend({
+  /** `{ prepare }` works on the data folder before the server starts. */
+  demoData: [{}, { option: true }],
+
+  async demo({ demoData }, use) {
+    const demo = await startDemo(demoData.prepare);
+    await use(demo);
+    await demo.stop();
+  },
+
+  baseURL: ({ demo }, use) => use(demo.url),
+
+  async context({ context }, use) {
+    const errors = [];
+    context.on('weberror', (thrown) => errors.push(thrown.error().message));
+    await use(context);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Checks the page against WCAG 2.2 AA. With SCREENSHOTS set, also saves it as screenshots/NAME.png. */
+export async function expectAccessible(page, name) {
+  if (process.env.SCREENSHOTS) await page.screenshot({ path: `screenshots/${name}.png` });
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect(found, `accessibility of ${name}`).toEqual([]);
+}

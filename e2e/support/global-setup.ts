@@ -1,0 +1,1 @@
+export { prepareDemoTemplate as default } from '@insurance/test-support/demo';
