@@ -1,0 +1,84 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { chownSync, globSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+
+/** Debian keeps the server's programs off the path. */
+const searchPath = () =>
+  [process.env.PATH, ...globSync('/usr/lib/postgresql/*/bin').sort().reverse()].join(delimiter);
+
+/** PostgreSQL refuses to run as root. */
+function unprivilegedUser() {
+  if (process.getuid?.() !== 0) return undefined;
+  const id = (flag: string) => Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' }));
+  return { uid: id('-u'), gid: id('-g') };
+}
+
+async function freePort() {
+  await using probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  return (probe.address() as AddressInfo).port;
+}
+
+export type Postgres = Awaited<ReturnType<typeof startPostgres>>;
+
+/** A throw-away PostgreSQL server on loopback. Disposing of it deletes its data. */
+export async function startPostgres(settings: Record<string, string> = {}) {
+  const folder = mkdtempSync(join(tmpdir(), 'insurance-postgres-'));
+  const user = unprivilegedUser();
+  if (user) chownSync(folder, user.uid, user.gid);
+  const options = { ...user, cwd: folder, env: { PATH: searchPath(), LC_ALL: 'C' } };
+  const removeFolder = () => rmSync(folder, { recursive: true, force: true, maxRetries: 10 });
+
+  const password = randomUUID();
+  writeFileSync(join(folder, 'password'), password);
+  if (user) chownSync(join(folder, 'password'), user.uid, user.gid);
+  const cluster = ['--username=postgres', '--pwfile=password', '--auth=scram-sha-256'];
+  try {
+    execFileSync('initdb', [...cluster, '--encoding=UTF8', '--no-sync', 'data'], options);
+  } catch (cause) {
+    removeFolder();
+    throw new Error('initdb failed. Is the PostgreSQL server installed?', { cause });
+  }
+
+  const port = await freePort();
+  const all = { ...settings, port, listen_addresses: '127.0.0.1', unix_socket_directories: '' };
+  const flags = Object.entries(all).map(([name, value]) => `--${name}=${value}`);
+  const server = spawn('postgres', ['-D', 'data', ...flags], options);
+  const closed = once(server, 'close');
+  function abandon() {
+    server.kill('SIGQUIT');
+    removeFolder();
+  }
+  process.once('exit', abandon);
+
+  await new Promise<void>((resolve, reject) => {
+    let log = '';
+    server.stderr.setEncoding('utf8').on('data', (text: string) => {
+      log = log.slice(-2000) + text;
+      if (log.includes('ready to accept connections')) resolve();
+    });
+    closed.then(() => reject(new Error(`PostgreSQL ended:\n${log}`)), reject);
+  });
+
+  const urlOf = (database: string) =>
+    `postgres://postgres:${password}@127.0.0.1:${port}/${database}`;
+  return {
+    url: urlOf('postgres'),
+    pid: server.pid,
+    /** Gives the new database's address. */
+    createDatabase(name: string) {
+      execFileSync('createdb', ['--maintenance-db', urlOf('postgres'), name], options);
+      return urlOf(name);
+    },
+    async [Symbol.asyncDispose]() {
+      process.off('exit', abandon);
+      server.kill('SIGQUIT');
+      await closed;
+      removeFolder();
+    },
+  };
+}
