@@ -1,0 +1,31 @@
+import { initGraphQLTada } from 'gql.tada';
+import type { introspection } from './graphql-env.d.ts';
+
+export const graphql = initGraphQLTada<{
+  introspection: introspection;
+  disableMasking: true;
+  scalars: { ID: string; Date: string; DateTime: string };
+}>();
+
+export const problemFields = graphql(`
+  fragment ProblemFields on Problem {
+    code
+    path
+    retryAfterSeconds
+  }
+`);
+
+export const workOutcomeFields = graphql(
+  `
+    fragment WorkOutcomeFields on WorkItemOutcome {
+      problems {
+        ...ProblemFields
+      }
+      workItem {
+        state
+        version
+      }
+    }
+  `,
+  [problemFields],
+);

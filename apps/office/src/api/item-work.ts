@@ -1,0 +1,37 @@
+import type { WorkAction, WorkState } from '@insurance/domain/work-items';
+import type { ResultOf } from 'gql.tada';
+import type { Answer } from './client.ts';
+import type { workOutcomeFields } from './graphql.ts';
+
+export type WorkOutcome = ResultOf<typeof workOutcomeFields>;
+
+/** What every kind of item tells the queue about itself. */
+export interface ItemSummary {
+  subject: string;
+  preview: string;
+  previewIsOurs: boolean;
+  /** The time of its latest entry. */
+  updatedAt: string;
+}
+
+/** What the queue hands to the view of an open item, whatever its kind. */
+export interface ItemWork {
+  state: WorkState;
+  customerName: string;
+  /** Entries after this instant came while the clerk was at work, and are to be marked as new. */
+  seenUntil: string;
+  /** The action that is on its way to the server. */
+  pending?: WorkAction;
+  draft: string;
+  setDraft: (text: string) => void;
+  /** The UUID for a write: the same one for as long as the content is the same. */
+  idFor: (content: string) => string;
+  /** Tells which writes have arrived, so that a draft whose answer was lost counts as sent. */
+  noteArrived: (ids: string[]) => void;
+  /** Sends a write, explains a refusal or failure, and after a success opens the next item. */
+  perform: (
+    action: WorkAction,
+    send: (item: { workItemId: string; seenVersion: number }) => Promise<Answer<WorkOutcome>>,
+    options?: { sendsDraft: boolean },
+  ) => Promise<void>;
+}

@@ -1,0 +1,55 @@
+.frame {
+  display: flex;
+  flex-direction: column;
+  min-height: 100dvh;
+  /* With room for them, the panes scroll on their own. Otherwise the page does. */
+  @media (width >= 52rem) and (height >= 32rem) {
+    height: 100dvh;
+  }
+}
+.bar {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  column-gap: 0.75rem;
+  padding: 0.25rem 0.75rem 0.25rem 1.25rem;
+}
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  min-height: var(--target);
+  font-size: 1.75rem;
+  text-decoration: none;
+  & strong {
+    color: var(--text);
+    font-size: 1rem;
+    letter-spacing: -0.01em;
+  }
+}
+.tools {
+  display: flex;
+  align-items: center;
+  margin-left: auto;
+  & > button {
+    color: var(--muted);
+  }
+}
+.viewer {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  margin-right: 0.5rem;
+  padding-right: 1rem;
+  border-right: 1px solid var(--divider);
+  color: var(--muted);
+  font-size: 0.8125rem;
+  line-height: 1.25;
+  & strong {
+    display: block;
+    color: var(--text);
+  }
+  @media (width < 52rem) {
+    display: none;
+  }
+}

@@ -1,0 +1,1 @@
+export { contractFields, Contracts } from './Contracts.tsx';

@@ -1,0 +1,36 @@
+import { defineTexts } from '../../ui/i18n.ts';
+
+export const useTexts = defineTexts('contracts', {
+  en: {
+    contracts: 'Contracts',
+    none: 'No contracts on file.',
+    product: 'Product',
+    insured: 'Insured',
+    start: 'Start',
+    end: 'End',
+    annualPremium: 'Annual premium',
+    singlePremium: 'Premium',
+    beforeTax: '{{amount}} plus tax',
+    payment: 'Payment',
+    coverage: 'Cover',
+    limit: 'up to {{amount}}',
+    deductible: '{{amount}} excess',
+    included: 'Included',
+  },
+  de: {
+    contracts: 'Verträge',
+    none: 'Keine Verträge im Bestand.',
+    product: 'Produkt',
+    insured: 'Versichert',
+    start: 'Beginn',
+    end: 'Ablauf',
+    annualPremium: 'Jahresbeitrag',
+    singlePremium: 'Beitrag',
+    beforeTax: '{{amount}} zzgl. Steuer',
+    payment: 'Zahlweise',
+    coverage: 'Leistungen',
+    limit: 'bis {{amount}}',
+    deductible: '{{amount}} Selbstbeteiligung',
+    included: 'Enthalten',
+  },
+});

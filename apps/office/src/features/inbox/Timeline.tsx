@@ -1,0 +1,89 @@
+import { Button } from '@mantine/core';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { pick, read } from '../../api/client.ts';
+import type { ItemWork } from '../../api/item-work.ts';
+import { readPages } from '../../api/pages.ts';
+import { useLive } from '../../api/use-live.ts';
+import { useFormats } from '../../ui/i18n.ts';
+import { Initials, Tag } from '../../ui/marks.tsx';
+import { Stale } from '../../ui/states.tsx';
+import styles from './inbox.module.css';
+import { olderMessagesQuery, type Conversation, type Message } from './queries.ts';
+import { useTexts } from './texts.ts';
+
+function Entry({ message, work }: { message: Message; work: ItemWork }) {
+  const t = useTexts();
+  const format = useFormats();
+  const { sentAt } = message;
+  const ours = message.sender === 'AGENCY';
+  const name = ours ? (message.authorName ?? t('agency')) : work.customerName;
+  const isNew = Date.parse(sentAt) > Date.parse(work.seenUntil);
+  return (
+    <li className={styles.entry} data-ours={ours} data-new={isNew}>
+      <Initials name={name} ours={ours} size={13} />
+      <div className={styles.content}>
+        <p className={styles.byline}>
+          <strong>{name}</strong>
+          <time dateTime={sentAt}>
+            {format.dayOf(sentAt)}, {format.timeOf(sentAt)}
+          </time>
+          {isNew && <Tag tone="warning">{t('new')}</Tag>}
+        </p>
+        <p className={styles.body} dir="auto">
+          {message.body}
+        </p>
+      </div>
+    </li>
+  );
+}
+
+export function Timeline({ item, work }: { item: Conversation; work: ItemWork }) {
+  const t = useTexts();
+  const { id } = item;
+  const { nodes: latest, pageInfo } = item.conversation.messages;
+  const [count, setCount] = useState(0);
+  const older = useLive(
+    useCallback(
+      () =>
+        readPages({ count, after: pageInfo.endCursor }, async (after) =>
+          pick(
+            await read(olderMessagesQuery, { id, after }),
+            (data) => data.workItem?.thread.messages,
+          ),
+        ),
+      [count, id, pageInfo.endCursor],
+    ),
+  );
+
+  const list = useRef<HTMLOListElement>(null);
+  const onNewMessage = useEffectEvent(() => {
+    list.current?.lastElementChild?.scrollIntoView({ block: 'nearest' });
+    work.noteArrived(latest.map((message) => message.id));
+  });
+  const newestId = latest[0]?.id;
+  useEffect(() => onNewMessage(), [newestId]);
+
+  return (
+    <div className={styles.timeline} role="group" aria-label={t('messages')} tabIndex={0}>
+      <div>
+        <Stale live={older} />
+        {pageInfo.hasNextPage && older.data?.hasMore && (
+          <Button
+            variant="subtle"
+            fullWidth
+            mb="md"
+            aria-busy={older.loading}
+            onClick={() => setCount(count + 1)}
+          >
+            {t('older')}
+          </Button>
+        )}
+        <ol ref={list}>
+          {[...latest, ...(older.data?.nodes ?? [])].reverse().map((message) => (
+            <Entry key={message.id} message={message} work={work} />
+          ))}
+        </ol>
+      </div>
+    </div>
+  );
+}

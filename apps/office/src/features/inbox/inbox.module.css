@@ -1,0 +1,79 @@
+.timeline {
+  /* Reversed, it scrolls from its end: a growing composer or a notice never hides the latest message. */
+  display: flex;
+  flex-direction: column-reverse;
+  flex: 1;
+  min-height: 6rem;
+  padding: 1.5rem var(--gutter);
+  overflow-y: auto;
+  outline-offset: -2px;
+  & > div {
+    margin-bottom: auto;
+  }
+  & ol {
+    display: grid;
+    grid-template-columns: minmax(0, 1fr);
+    gap: 1.25rem;
+  }
+}
+.entry {
+  display: flex;
+  gap: 0.75rem;
+  scroll-margin: 1.5rem;
+  &[data-ours='true'] .body {
+    background: color-mix(in srgb, var(--brand) 11%, var(--surface));
+  }
+  &[data-new='true'] .body {
+    outline: 1px solid var(--warningText);
+  }
+}
+.content {
+  min-width: 0;
+  max-width: 40rem;
+}
+.byline {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 0.5rem;
+  min-height: 2rem;
+  & time {
+    color: var(--muted);
+    font-size: 0.8125rem;
+  }
+}
+.body {
+  width: fit-content;
+  max-width: 100%;
+  padding: 0.75rem 1rem;
+  border-radius: 0.25rem var(--card-radius) var(--card-radius);
+  background: var(--background);
+  font-size: 1rem;
+  line-height: 1.5;
+  white-space: pre-wrap;
+}
+.composer,
+.closed {
+  padding: 1rem var(--gutter);
+  border-top: 1px solid var(--divider);
+}
+.composer textarea {
+  padding-block: 0.625rem;
+  line-height: 1.5;
+}
+.closed {
+  color: var(--muted);
+  text-align: center;
+}
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: end;
+  gap: 0.5rem;
+  margin-top: 0.75rem;
+  & > span {
+    margin-right: auto;
+    color: var(--muted);
+  }
+}

@@ -1,0 +1,3 @@
+export { Composer } from './Composer.tsx';
+export { conversationDetail, conversationSummary, summariseConversation } from './queries.ts';
+export { Timeline } from './Timeline.tsx';

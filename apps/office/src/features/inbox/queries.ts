@@ -1,0 +1,85 @@
+import type { ResultOf } from 'gql.tada';
+import { graphql, workOutcomeFields } from '../../api/graphql.ts';
+import type { ItemSummary } from '../../api/item-work.ts';
+
+export const conversationSummary = graphql(`
+  fragment ConversationSummary on WorkItem {
+    thread {
+      subject
+      updatedAt
+      preview {
+        sender
+        text
+      }
+    }
+  }
+`);
+
+export const summariseConversation = ({
+  thread,
+}: ResultOf<typeof conversationSummary>): ItemSummary => ({
+  subject: thread.subject,
+  preview: thread.preview.text,
+  previewIsOurs: thread.preview.sender === 'AGENCY',
+  updatedAt: thread.updatedAt,
+});
+
+const messagePage = graphql(`
+  fragment MessagePage on MessageConnection {
+    nodes {
+      id
+      sender
+      authorName
+      body
+      sentAt
+    }
+    pageInfo {
+      endCursor
+      hasNextPage
+    }
+  }
+`);
+
+export type Message = ResultOf<typeof messagePage>['nodes'][number];
+
+export const conversationDetail = graphql(
+  `
+    fragment ConversationDetail on WorkItem {
+      id
+      conversation: thread {
+        messages(first: 20) {
+          ...MessagePage
+        }
+      }
+    }
+  `,
+  [messagePage],
+);
+
+export type Conversation = ResultOf<typeof conversationDetail>;
+
+export const olderMessagesQuery = graphql(
+  `
+    query OlderMessages($id: ID!, $after: String) {
+      workItem(id: $id) {
+        thread {
+          messages(after: $after) {
+            ...MessagePage
+          }
+        }
+      }
+    }
+  `,
+  [messagePage],
+);
+
+export const replyMutation = graphql(
+  `
+    mutation Reply($input: ReplyInput!) {
+      reply(input: $input) {
+        ...WorkOutcomeFields
+      }
+    }
+  `,
+  [workOutcomeFields],
+);

@@ -1,0 +1,2 @@
+export { DemoMark } from './DemoMark.tsx';
+export { loadInsurer, type Insurer } from './queries.ts';

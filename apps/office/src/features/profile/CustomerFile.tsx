@@ -1,0 +1,91 @@
+import { useCallback } from 'react';
+import { read } from '../../api/client.ts';
+import { graphql } from '../../api/graphql.ts';
+import { useLive } from '../../api/use-live.ts';
+import { Facts } from '../../ui/Facts.tsx';
+import { useFormats } from '../../ui/i18n.ts';
+import { Initials, Tag } from '../../ui/marks.tsx';
+import { Missing } from '../../ui/states.tsx';
+import { contractFields, Contracts } from '../contracts/index.ts';
+import styles from './profile.module.css';
+import { useTexts } from './texts.ts';
+
+const fileQuery = graphql(
+  `
+    query CustomerFile($itemId: ID!) {
+      workItem(id: $itemId) {
+        customer {
+          name
+          customerNumber
+          birthDate
+          phone
+          email
+          activatedAt
+          address {
+            street
+            postcode
+            city
+            country
+          }
+          contracts {
+            ...ContractFields
+          }
+        }
+      }
+      insurer {
+        country
+      }
+    }
+  `,
+  [contractFields],
+);
+
+export function CustomerFile({ itemId }: { itemId: string }) {
+  const t = useTexts();
+  const format = useFormats();
+  const live = useLive(useCallback(() => read(fileQuery, { itemId }), [itemId]));
+  if (!live.data) return <Missing live={live} />;
+  if (!live.data.workItem) return null;
+
+  const { customer } = live.data.workItem;
+  const { phone, email, activatedAt, birthDate } = customer;
+  const { street, postcode, city, country } = customer.address;
+  const abroad = country !== live.data.insurer.country;
+  const address = [street, [postcode, city].join(' ').trim(), abroad && country]
+    .filter(Boolean)
+    .join('\n');
+
+  return (
+    <div className={styles.file}>
+      <div className={styles.person}>
+        <Initials name={customer.name} size={18} />
+        <div>
+          <h2>{customer.name}</h2>
+          <p>{t('number', { number: customer.customerNumber })}</p>
+        </div>
+      </div>
+      <Facts
+        facts={[
+          [t('born'), birthDate && format.day(birthDate)],
+          [t('address'), address],
+          [t('phone'), phone && <a href={`tel:${phone}`}>{phone}</a>],
+          [
+            t('email'),
+            email && (
+              <a href={`mailto:${encodeURIComponent(email).replace('%40', '@')}`}>{email}</a>
+            ),
+          ],
+          [
+            t('app'),
+            activatedAt ? (
+              t('activated', { day: format.dayOf(activatedAt) })
+            ) : (
+              <Tag tone="warning">{t('notActivated')}</Tag>
+            ),
+          ],
+        ]}
+      />
+      <Contracts contracts={customer.contracts} />
+    </div>
+  );
+}

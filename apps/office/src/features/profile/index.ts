@@ -1,0 +1,1 @@
+export { CustomerFile } from './CustomerFile.tsx';

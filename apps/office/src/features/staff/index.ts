@@ -1,0 +1,3 @@
+export { loadViewer, type Viewer } from './queries.ts';
+export { SignInPage } from './SignInPage.tsx';
+export { SignOut } from './SignOut.tsx';

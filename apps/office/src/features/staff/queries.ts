@@ -1,0 +1,40 @@
+import type { ResultOf } from 'gql.tada';
+import { pick, read } from '../../api/client.ts';
+import { graphql, problemFields } from '../../api/graphql.ts';
+
+const viewerQuery = graphql(`
+  query Viewer {
+    viewer {
+      id
+      name
+      agencyName
+    }
+  }
+`);
+
+export type Viewer = ResultOf<typeof viewerQuery>['viewer'];
+
+export const loadViewer = async () => pick(await read(viewerQuery, {}), (data) => data.viewer);
+
+export const signInMutation = graphql(
+  `
+    mutation SignIn($input: SignInInput!) {
+      signIn(input: $input) {
+        problems {
+          ...ProblemFields
+        }
+      }
+    }
+  `,
+  [problemFields],
+);
+
+export const signOutMutation = graphql(`
+  mutation SignOut {
+    signOut {
+      problems {
+        code
+      }
+    }
+  }
+`);

@@ -1,0 +1,90 @@
+.page {
+  display: grid;
+  grid-template-columns: minmax(0, 5fr) minmax(0, 7fr);
+  min-height: 100dvh;
+}
+.brand {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  justify-content: space-between;
+  gap: 1rem;
+  margin: 0.75rem;
+  padding: 3rem;
+  overflow: hidden;
+  border-radius: var(--card-radius);
+  background: var(--brand);
+  color: var(--onBrand);
+  font-size: 3rem;
+  &::before {
+    content: '';
+    position: absolute;
+    top: 4%;
+    right: -28%;
+    width: 105%;
+    height: 72%;
+    background: currentColor;
+    opacity: 0.08;
+    mask: url('/icon.svg') center / contain no-repeat;
+    rotate: 18deg;
+  }
+  & p {
+    min-width: 0;
+    font-size: 1.0625rem;
+  }
+  & strong {
+    display: block;
+    font-size: 2rem;
+    letter-spacing: -0.02em;
+  }
+}
+.main {
+  display: flex;
+  flex-direction: column;
+  padding: 0.75rem 1rem 4rem;
+}
+.corner {
+  display: flex;
+  align-items: center;
+  justify-content: end;
+  gap: 0.5rem;
+}
+.form {
+  display: grid;
+  gap: 1.5rem;
+  width: min(100%, 22rem);
+  margin: auto;
+  & h1 {
+    font-size: 2rem;
+    letter-spacing: -0.02em;
+  }
+  & form {
+    display: grid;
+    gap: 1rem;
+  }
+  & [type='submit'] {
+    margin-top: 0.5rem;
+  }
+}
+.intro {
+  color: var(--muted);
+  font-size: 1rem;
+}
+@media (width < 48rem) {
+  .page {
+    grid-template: auto 1fr / minmax(0, 1fr);
+  }
+  .brand {
+    flex-direction: row;
+    align-items: center;
+    justify-content: start;
+    padding: 1rem;
+    font-size: 2rem;
+    &::before {
+      content: none;
+    }
+    & strong {
+      font-size: 1.25rem;
+    }
+  }
+}

@@ -1,0 +1,48 @@
+import { defineTexts } from '../../ui/i18n.ts';
+
+export const useTexts = defineTexts('staff', {
+  en: {
+    product: 'Agency back office',
+    signIn: 'Sign in',
+    intro: 'Use the account that your agency gave you.',
+    email: 'E-mail',
+    password: 'Password',
+    showPassword: 'Show what I typed',
+    emailRequired: 'Enter your e-mail address.',
+    emailInvalid: 'Enter an address such as name@example.com.',
+    passwordRequired: 'Enter your password.',
+    wrong: 'The e-mail address or the password is wrong. Check both and try again.',
+    locked: 'Too many tries. Signing in is locked for now.',
+    timeLeft: 'Time left: {{time}}',
+    ended: 'Your sign-in has ended. Sign in again to carry on; what you typed is kept.',
+    offline: 'No connection. Check your network and try again.',
+    failed: 'The server had a problem. Try again.',
+    signOut: 'Sign out',
+    draftsWarning: 'You have replies that are not sent. Signing out deletes them.',
+    stillSignedIn: 'You are still signed in.',
+    stay: 'Stay signed in',
+  },
+  de: {
+    product: 'Agentur-Backoffice',
+    signIn: 'Anmelden',
+    intro: 'Verwenden Sie den Zugang Ihrer Agentur.',
+    email: 'E-Mail',
+    password: 'Passwort',
+    showPassword: 'Eingabe anzeigen',
+    emailRequired: 'Geben Sie Ihre E-Mail-Adresse ein.',
+    emailInvalid: 'Geben Sie eine Adresse wie name@example.com ein.',
+    passwordRequired: 'Geben Sie Ihr Passwort ein.',
+    wrong: 'E-Mail-Adresse oder Passwort ist falsch. Bitte prüfen Sie beides.',
+    locked: 'Zu viele Versuche. Die Anmeldung ist vorübergehend gesperrt.',
+    timeLeft: 'Verbleibende Zeit: {{time}}',
+    ended:
+      'Ihre Anmeldung ist abgelaufen. Melden Sie sich erneut an; Ihre Eingaben bleiben erhalten.',
+    offline: 'Keine Verbindung. Prüfen Sie Ihr Netzwerk und versuchen Sie es erneut.',
+    failed: 'Der Server hatte ein Problem. Versuchen Sie es erneut.',
+    signOut: 'Abmelden',
+    draftsWarning:
+      'Sie haben Antworten, die nicht gesendet sind. Beim Abmelden werden sie gelöscht.',
+    stillSignedIn: 'Sie sind noch angemeldet.',
+    stay: 'Angemeldet bleiben',
+  },
+});

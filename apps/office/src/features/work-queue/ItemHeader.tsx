@@ -1,0 +1,71 @@
+import { stateAfter, type WorkState } from '@insurance/domain/work-items';
+import type { Tone } from '@insurance/tokens';
+import { Button } from '@mantine/core';
+import { Check, RotateCcw } from 'lucide-react';
+import type { ReactNode, Ref } from 'react';
+import { pick, write } from '../../api/client.ts';
+import type { ItemWork } from '../../api/item-work.ts';
+import { useFormats } from '../../ui/i18n.ts';
+import { Tag } from '../../ui/marks.tsx';
+import { KeyHint, useShortcut } from '../../ui/shortcuts.tsx';
+import { summaryOf } from './kinds.tsx';
+import styles from './page.module.css';
+import { moveMutation, type Item } from './queries.ts';
+import { useTexts } from './texts.ts';
+
+const stateTones: Record<WorkState, Tone> = {
+  NEEDS_ACTION: 'warning',
+  WAITING: 'info',
+  DONE: 'success',
+};
+const moves = ['REOPEN', 'CLOSE'] as const;
+
+interface ItemHeaderProps {
+  item: Item;
+  work: ItemWork;
+  headingRef: Ref<HTMLHeadingElement>;
+  children: ReactNode;
+}
+
+export function ItemHeader({ item, work, headingRef, children }: ItemHeaderProps) {
+  const t = useTexts();
+  const format = useFormats();
+  const offered = moves.filter((action) => stateAfter(item.state, action));
+
+  const move = (action: (typeof moves)[number]) =>
+    void work.perform(action, async (seen) =>
+      pick(await write(moveMutation, { input: { ...seen, action } }), (data) => data.moveWorkItem),
+    );
+  useShortcut('e', () => {
+    if (offered.includes('CLOSE')) move('CLOSE');
+  });
+
+  return (
+    <header className={styles.header}>
+      <div className={styles.title}>
+        <h2 ref={headingRef} tabIndex={-1}>
+          {summaryOf(item).subject}
+        </h2>
+        <p>
+          <Tag tone={stateTones[item.state]}>{t(item.state)}</Tag>
+          {t('since', { day: format.dayOf(item.since), time: format.timeOf(item.since) })}
+        </p>
+      </div>
+      <div className={styles.moves}>
+        {children}
+        {offered.map((action) => (
+          <Button
+            key={action}
+            variant="default"
+            loading={work.pending === action}
+            onClick={() => move(action)}
+            leftSection={action === 'CLOSE' ? <Check size={16} /> : <RotateCcw size={16} />}
+          >
+            {t(action)}
+            {action === 'CLOSE' && <KeyHint keys="E" />}
+          </Button>
+        ))}
+      </div>
+    </header>
+  );
+}

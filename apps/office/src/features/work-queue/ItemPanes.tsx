@@ -1,0 +1,78 @@
+import { Button } from '@mantine/core';
+import { useDisclosure, useMediaQuery } from '@mantine/hooks';
+import { ArrowLeft, SearchX, UserRound } from 'lucide-react';
+import { useCallback } from 'react';
+import { Link } from 'wouter';
+import { read } from '../../api/client.ts';
+import { useLive } from '../../api/use-live.ts';
+import { Dialog } from '../../ui/Dialog.tsx';
+import { Blank, Missing, Stale } from '../../ui/states.tsx';
+import { CustomerFile } from '../profile/index.ts';
+import { OpenItem, type OnPerformed } from './OpenItem.tsx';
+import styles from './page.module.css';
+import { itemQuery } from './queries.ts';
+import { useTexts } from './texts.ts';
+
+interface ItemPanesProps {
+  id: string;
+  clerkId: string;
+  queueAddress: string;
+  onPerformed: OnPerformed;
+}
+
+/** The item and the customer's file. Where both do not fit, the file opens from a button. */
+export function ItemPanes({ id, clerkId, queueAddress, onPerformed }: ItemPanesProps) {
+  const t = useTexts();
+  const live = useLive(
+    useCallback(() => read(itemQuery, { id }), [id]),
+    { poll: true },
+  );
+  const wide = useMediaQuery('(width >= 75rem)', true, { getInitialValueInEffect: false });
+  const [fileOpened, file] = useDisclosure();
+  const item = live.data?.workItem;
+
+  return (
+    <div className={styles.panes}>
+      <Button
+        component={Link}
+        href={queueAddress}
+        variant="subtle"
+        className={styles.back}
+        leftSection={<ArrowLeft size={16} />}
+      >
+        {t('back')}
+      </Button>
+      <article className={styles.item}>
+        {!item && <title>{t('queue')}</title>}
+        <Stale live={live} />
+        {!live.data && <Missing live={live} />}
+        {item === null && <Blank icon={SearchX} title={t('notFound')} hint={t('notFoundHint')} />}
+        {item && (
+          <OpenItem
+            clerkId={clerkId}
+            item={item}
+            onPerformed={onPerformed}
+            fileButton={
+              !wide && (
+                <Button variant="default" leftSection={<UserRound size={16} />} onClick={file.open}>
+                  {t('file')}
+                </Button>
+              )
+            }
+          />
+        )}
+      </article>
+      {wide ? (
+        item !== null && (
+          <aside className={styles.file} aria-label={t('file')}>
+            <CustomerFile itemId={id} />
+          </aside>
+        )
+      ) : (
+        <Dialog side title={t('file')} opened={fileOpened} onClose={file.close}>
+          <CustomerFile itemId={id} />
+        </Dialog>
+      )}
+    </div>
+  );
+}

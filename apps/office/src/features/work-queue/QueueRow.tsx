@@ -1,0 +1,70 @@
+import { useEffect, useRef } from 'react';
+import { Link } from 'wouter';
+import { useFormats, useLanguage } from '../../ui/i18n.ts';
+import { Tag } from '../../ui/marks.tsx';
+import { addressOf } from './addresses.ts';
+import { summaryOf } from './kinds.tsx';
+import type { Row } from './queries.ts';
+import styles from './queue.module.css';
+import { useTexts } from './texts.ts';
+
+const minutesIn = { day: 24 * 60, hour: 60, minute: 1 };
+
+function Wait({ row, now }: { row: Row; now: number }) {
+  const t = useTexts();
+  const format = useFormats();
+  const language = useLanguage();
+  const minutes = (now - Date.parse(row.since)) / 60_000;
+  const unit = (['day', 'hour', 'minute'] as const).find((name) => minutes >= minutesIn[name]);
+  const wait = unit
+    ? Math.floor(minutes / minutesIn[unit]).toLocaleString(language, {
+        style: 'unit',
+        unit,
+        unitDisplay: unit === 'day' ? 'long' : 'short',
+      })
+    : t('justNow');
+  return (
+    <time dateTime={row.since} data-long={row.state === 'NEEDS_ACTION' && unit === 'day'}>
+      {row.state === 'DONE' ? format.recent(row.since) : wait}
+    </time>
+  );
+}
+
+export function QueueRow({
+  row,
+  now,
+  isOpen,
+  hasDraft,
+}: {
+  row: Row;
+  now: number;
+  isOpen: boolean;
+  hasDraft: boolean;
+}) {
+  const t = useTexts();
+  const { subject, preview, previewIsOurs } = summaryOf(row);
+  const element = useRef<HTMLLIElement>(null);
+  useEffect(() => {
+    if (isOpen) element.current?.scrollIntoView({ block: 'nearest' });
+  }, [isOpen]);
+
+  return (
+    <li ref={element}>
+      <Link
+        href={addressOf(row.state, row.id)}
+        className={styles.row}
+        aria-current={isOpen ? 'page' : undefined}
+      >
+        <span className={styles.top}>
+          <strong>{row.customer.name}</strong>
+          {hasDraft && <Tag tone="info">{t('draft')}</Tag>}
+          <Wait row={row} now={now} />
+        </span>
+        <span className={styles.line}>{subject}</span>
+        <span className={styles.preview}>
+          {previewIsOurs ? t('ours', { text: preview }) : preview}
+        </span>
+      </Link>
+    </li>
+  );
+}

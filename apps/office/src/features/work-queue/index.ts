@@ -1,0 +1,3 @@
+export { discardDrafts, hasDrafts } from './drafts.ts';
+export { ShortcutHelp } from './ShortcutHelp.tsx';
+export { WorkPage } from './WorkPage.tsx';

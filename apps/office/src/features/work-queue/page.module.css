@@ -1,0 +1,129 @@
+.page {
+  --gutter: 1.5rem;
+  display: grid;
+  flex: 1;
+  grid-template: minmax(0, 1fr) auto / 22.5rem minmax(0, 1fr);
+  column-gap: 0.75rem;
+  min-height: 0;
+  padding: 0 0.75rem 0.75rem;
+  & > :nth-child(2) {
+    grid-area: 1 / 2 / 3;
+  }
+}
+.panes {
+  display: flex;
+  gap: 0.25rem;
+  min-height: 0;
+}
+.item {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+  overflow-y: auto;
+  border: 1px solid var(--divider);
+  border-radius: var(--card-radius);
+  background: var(--surface);
+}
+.file {
+  flex: none;
+  width: clamp(20rem, 24vw, 24rem);
+  padding: 1rem 0.25rem 1rem 1rem;
+  overflow-y: auto;
+}
+.back {
+  display: none;
+}
+.header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0.75rem;
+  padding: 1rem var(--gutter);
+  border-bottom: 1px solid var(--divider);
+}
+.title {
+  flex: 1 1 16rem;
+  min-width: 0;
+  & h2 {
+    font-size: 1.25rem;
+    line-height: 1.3;
+    letter-spacing: -0.01em;
+  }
+  & p {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    gap: 0.25rem 0.5rem;
+    margin-top: 0.25rem;
+    color: var(--muted);
+    font-size: 0.8125rem;
+  }
+}
+.moves {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.5rem;
+}
+.notices {
+  display: grid;
+  gap: 0.5rem;
+  padding: 0.5rem var(--gutter) 0.75rem;
+  &:empty {
+    display: none;
+  }
+}
+.receipt p {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  min-height: var(--target);
+  padding-inline: 0.75rem;
+  border-radius: var(--control-radius);
+  background: var(--successFill);
+  color: var(--successText);
+  & span {
+    flex: 1;
+    min-width: 0;
+    padding-block: 0.5rem;
+  }
+  & a {
+    color: inherit;
+    font-weight: var(--strong);
+    line-height: var(--target);
+  }
+}
+.shortcuts li {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 1rem;
+  padding-block: 0.625rem;
+  border-bottom: 1px solid var(--divider);
+}
+
+/* One pane at a time. */
+@media (width < 52rem) {
+  .page {
+    --gutter: 1rem;
+    display: flex;
+    flex-direction: column;
+    padding-inline: 0.5rem;
+    &[data-open='true'] > :first-child,
+    &[data-open='false'] > .item {
+      display: none;
+    }
+  }
+  .panes {
+    flex: 1;
+    flex-direction: column;
+  }
+  .back {
+    display: block;
+    align-self: start;
+    align-content: center;
+  }
+  .receipt {
+    order: -1;
+  }
+}

@@ -1,0 +1,18 @@
+import { Drawer, Modal } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTexts } from './texts.ts';
+
+interface DialogProps {
+  title: string;
+  opened: boolean;
+  onClose: () => void;
+  /** Slides in from the edge, at full height. */
+  side?: boolean;
+  children: ReactNode;
+}
+
+export function Dialog({ side = false, ...props }: DialogProps) {
+  const t = useTexts();
+  const shared = { ...props, closeButtonProps: { 'aria-label': t('close'), size: 48 } };
+  return side ? <Drawer position="right" size="sm" {...shared} /> : <Modal centered {...shared} />;
+}

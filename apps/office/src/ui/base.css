@@ -1,0 +1,105 @@
+/* Mantine's styles are in a cascade layer, so every rule of ours wins over them. */
+body {
+  background: var(--background);
+  font-size: 0.875rem;
+  line-height: 1.43;
+  overflow-wrap: break-word;
+}
+h1,
+h2,
+h3,
+p,
+ul,
+ol,
+dl,
+dd {
+  margin: 0;
+  padding: 0;
+}
+h1,
+h2,
+h3,
+strong {
+  font-weight: var(--strong);
+}
+h3 {
+  font-size: inherit;
+}
+ul,
+ol {
+  list-style: none;
+}
+a {
+  color: var(--brand);
+}
+svg {
+  flex: none;
+}
+:focus-visible {
+  outline: 2px solid var(--brand);
+  outline-offset: 2px;
+}
+:is(h1, h2)[tabindex='-1'] {
+  outline: none;
+}
+
+.mantine-Button-root {
+  height: auto;
+  min-height: var(--target);
+  max-width: 100%;
+  padding-inline: 1rem;
+  font-size: 0.875rem;
+  font-weight: var(--strong);
+}
+.mantine-Button-label {
+  white-space: normal;
+  line-height: 1.3;
+}
+.mantine-Input-input,
+.mantine-PasswordInput-input,
+.mantine-TextInput-input {
+  min-height: var(--target);
+  border-color: var(--inputBorder);
+  background: var(--surface);
+  font-size: 1rem;
+  &:focus-within {
+    border-color: var(--brand);
+    outline: 1px solid var(--brand);
+    outline-offset: 0;
+  }
+  &[data-error] {
+    outline-color: var(--dangerText);
+    border-color: var(--dangerText);
+    color: var(--text);
+  }
+}
+.mantine-PasswordInput-innerInput {
+  outline: none;
+  font-size: 1rem;
+  color: var(--text);
+}
+.mantine-InputWrapper-label {
+  margin-bottom: 0.25rem;
+  font-weight: var(--strong);
+}
+.mantine-InputWrapper-error {
+  font-size: 0.875rem;
+}
+.mantine-Popover-dropdown {
+  border-color: var(--inputBorder);
+  background: var(--surface);
+}
+.mantine-Modal-title,
+.mantine-Drawer-title {
+  font-size: 1.0625rem;
+  font-weight: var(--strong);
+}
+.mantine-Skeleton-root::after {
+  background: var(--pressed);
+}
+.mantine-Switch-input:not(:checked) + .mantine-Switch-track {
+  background: var(--inputBorder);
+}
+.mantine-Switch-input:checked + .mantine-Switch-track .mantine-Switch-thumb {
+  background: var(--onBrand);
+}

@@ -1,0 +1,137 @@
+.mark {
+  flex: none;
+  width: 1em;
+  height: 1em;
+  background: currentColor;
+  mask: url('/icon.svg') center / contain;
+}
+.tag {
+  display: inline-block;
+  flex: none;
+  padding: 0.125rem 0.5rem;
+  border-radius: 1rem;
+  font-size: 0.75rem;
+  font-weight: var(--strong);
+  line-height: 1.125rem;
+}
+.notice {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0.5rem 0.75rem;
+  padding: 0.75rem 1rem;
+  border-radius: var(--control-radius);
+  & > p {
+    flex: 1 1 12rem;
+  }
+}
+.initials {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 2.5em;
+  height: 2.5em;
+  border-radius: 50%;
+  background: var(--neutralFill);
+  color: var(--neutralText);
+  font-weight: var(--strong);
+  &[data-ours='true'] {
+    background: var(--brand);
+    color: var(--onBrand);
+  }
+}
+.key {
+  padding: 0 0.375rem;
+  border: 1px solid color-mix(in srgb, currentColor 35%, transparent);
+  border-radius: 0.375rem;
+  font: inherit;
+  font-size: 0.75rem;
+  font-weight: 400;
+  line-height: 1.25rem;
+  white-space: nowrap;
+}
+.hint {
+  display: flex;
+  margin-left: 0.5rem;
+  @media (width < 48rem) {
+    display: none;
+  }
+}
+.blank {
+  display: grid;
+  flex: 1;
+  place-content: center;
+  justify-items: center;
+  gap: 0.5rem;
+  padding: 3rem 1.5rem;
+  text-align: center;
+  & > svg {
+    box-sizing: content-box;
+    margin-bottom: 0.5rem;
+    padding: 1rem;
+    border-radius: 50%;
+    background: color-mix(in srgb, var(--brand) 10%, transparent);
+    color: var(--brand);
+  }
+  & h2 {
+    font-size: 1.0625rem;
+  }
+  & p {
+    max-width: 20rem;
+    margin-bottom: 0.5rem;
+    color: var(--muted);
+  }
+}
+.facts {
+  display: grid;
+  grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
+  gap: 0.5rem 0.75rem;
+  font-variant-numeric: tabular-nums;
+  & dt {
+    color: var(--muted);
+    hyphens: auto;
+  }
+  & dd {
+    white-space: pre-line;
+  }
+}
+.choice {
+  margin: 0;
+  padding: 0;
+  border: 0;
+  & legend {
+    margin-bottom: 0.25rem;
+    padding: 0;
+    color: var(--muted);
+  }
+  & div {
+    display: flex;
+    padding: 0.125rem;
+    border-radius: var(--control-radius);
+    background: var(--pressed);
+  }
+  & label {
+    position: relative;
+    display: grid;
+    flex: 1 1 auto;
+    place-items: center;
+    min-height: var(--target);
+    padding-inline: 0.5rem;
+    border-radius: 0.625rem;
+  }
+  & input {
+    position: absolute;
+    inset: 0;
+    width: 100%;
+    height: 100%;
+    margin: 0;
+    border-radius: inherit;
+    appearance: none;
+    cursor: pointer;
+  }
+  & label:has(:checked) {
+    background: var(--brand);
+    color: var(--onBrand);
+    font-weight: var(--strong);
+  }
+}
