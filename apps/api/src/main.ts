@@ -6,6 +6,7 @@ import { letterCodeSender } from './adapters/letter-code-sender.ts';
 import { storedPushSender } from './adapters/stored-push-sender.ts';
 import { addClerkCommand } from './cli/add-clerk.ts';
 import { demoCommand } from './cli/demo.ts';
+import { importCommand } from './cli/import.ts';
 import { openRuntime, type AdaptersIn, type Open } from './cli/open-runtime.ts';
 import { serveCommand } from './cli/serve.ts';
 import { Mistake } from './mistake.ts';
@@ -27,7 +28,7 @@ const open: Open = (options, kind) => openRuntime(adaptersIn, options, kind);
 const program = new Command('insurance-service').description(
   "An insurer's self-service app, its API and the agencies' back office.",
 );
-for (const command of [demoCommand, serveCommand, addClerkCommand]) {
+for (const command of [demoCommand, serveCommand, importCommand, addClerkCommand]) {
   program.addCommand(command(open));
 }
 

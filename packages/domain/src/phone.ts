@@ -1,4 +1,17 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
 
-export const isMobileNumber = (e164: string) =>
-  ['MOBILE', 'FIXED_LINE_OR_MOBILE'].includes(parsePhoneNumberFromString(e164)?.getType() ?? '');
+const isMobile = (number: PhoneNumber | undefined) =>
+  ['MOBILE', 'FIXED_LINE_OR_MOBILE'].includes(number?.getType() ?? '');
+
+export const isMobileNumber = (e164: string) => isMobile(parsePhoneNumberFromString(e164));
+
+/** In E.164: the first mobile number, which can receive a code, or else the first valid one. */
+export function bestPhoneNumber(written: readonly string[], country: string): string | null {
+  const defaultCountry = isSupportedCountry(country) ? country : undefined;
+  const numbers = written.map((text) => parsePhoneNumberFromString(text, defaultCountry));
+  return (numbers.find(isMobile) ?? numbers.find((number) => number?.isValid()))?.number ?? null;
+}

@@ -1,0 +1,64 @@
+import { isDay, type Day } from '@insurance/domain/calendar';
+import { cleanLine, compact } from '@insurance/domain/text';
+import { DateTime } from 'luxon';
+import { Flaw } from '../records.ts';
+import type { Line } from '../text-file.ts';
+
+/** First and last position, counted from 1 as the standard does. */
+export type Span = readonly [from: number, to: number];
+
+export const recordLength = 256;
+
+/** What all the records of a policy begin and end with. */
+export const common = {
+  type: [1, 4],
+  lineOfBusiness: [11, 13],
+  policyNumber: [14, 30],
+  sequence: [31, 32],
+  agent: [33, 42],
+  part: [256, 256],
+} as const;
+
+export const raw = ({ text }: Line, [from, to]: Span) => text.slice(from - 1, to).trim();
+
+export function words(line: Line | undefined, span: Span) {
+  const written = line && raw(line, span);
+  return (written && cleanLine(written.toWellFormed())) || null;
+}
+
+/** A customer, policy or agent number. Senders fill an unused one with blanks or with zeros. */
+export function identifier(line: Line | undefined, span: Span) {
+  const written = line ? compact(raw(line, span).toWellFormed()) : '';
+  return /^0*$/.test(written) ? null : written;
+}
+
+export const joined = (parts: (string | null)[], separator = ' ') =>
+  parts.filter(Boolean).join(separator) || null;
+
+export const invalid = (line: Line, [from, to]: Span, name: string, expected: string) =>
+  new Flaw(
+    line.number,
+    `${name} (positions ${from}-${to}) is ${JSON.stringify(raw(line, [from, to]))}, which is not ${expected}.`,
+  );
+
+export function cents(line: Line, span: Span, name: string) {
+  const written = raw(line, span);
+  const breaksOff = written !== '' && line.text.length < span[1];
+  if (breaksOff || !/^\d*$/.test(written)) throw invalid(line, span, name, 'an amount in cents');
+  return Number(written);
+}
+
+/** The standard writes 00 for an unknown day or month. `ifVague` says what then stands for it. */
+export function day(line: Line, span: Span, name: string, ifVague: 'first' | 'last' | 'none') {
+  const written = raw(line, span);
+  if (/^0*$/.test(written)) return null;
+  const [date, month, year] = [written.slice(0, 2), written.slice(2, 4), written.slice(4)];
+  const earliest: Day = `${year}-${month.replace('00', '01')}-${date.replace('00', '01')}`;
+  if (!isDay(earliest)) throw invalid(line, span, name, 'a date as DDMMYYYY');
+
+  if ((date !== '00' && month !== '00') || ifVague === 'first') return earliest;
+  if (ifVague === 'none') return null;
+  return DateTime.fromISO(earliest, { zone: 'utc' })
+    .endOf(month === '00' ? 'year' : 'month')
+    .toISODate();
+}

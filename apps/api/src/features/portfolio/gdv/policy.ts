@@ -1,0 +1,114 @@
+import { Flaw, type PortfolioRecord } from '../records.ts';
+import type { Line } from '../text-file.ts';
+import type { Addressee } from './agency.ts';
+import { addContractPart, contractOf, customerNumberIn, type ContractLines } from './contract.ts';
+import { common, identifier, raw } from './fields.ts';
+import { addressMarkOf, contactOf, customerNumberOf, customerOf } from './person.ts';
+import type { PersonLines } from './person.ts';
+
+export interface Delivery {
+  index: number;
+  /** The line of its header. */
+  line: number;
+  addressee: Addressee;
+  homeCountry: string;
+}
+
+/** The records of one policy that have been read so far. They follow each other in a file. */
+export interface Policy {
+  number: string | null;
+  holder?: PersonLines;
+  /** Whether the latest 0100 part 1 was the holder's, and so the parts after it are too. */
+  atHolder?: boolean;
+  contract?: ContractLines;
+  flaw?: Flaw;
+}
+
+export const policyRecordTypes = ['0100', '0200', '0210'];
+
+const isHolder = (line: Line) => addressMarkOf(line) === '01';
+
+/** Some senders leave the number of a first part blank. */
+const partOf = (line: Line) => raw(line, common.part) || '1';
+
+const breaksOff = ({ text }: Line) => text.length < common.policyNumber[1];
+
+/** The policy that this line begins, unless it continues the current one. */
+export function policyBegunBy(line: Line, current: Policy | undefined): Policy | undefined {
+  if (breaksOff(line)) return undefined;
+  const number = identifier(line, common.policyNumber);
+  if (current?.number !== number) return { number };
+  if (!current.contract || partOf(line) !== '1') return undefined;
+  // The same number once more: a repetition, or a later state of the contract.
+  const type = raw(line, common.type);
+  if (type === '0200') return { number, holder: current.holder };
+  return type === '0100' && current.holder && isHolder(line) ? { number } : undefined;
+}
+
+function addPerson(policy: Policy, line: Line, part: string) {
+  // Taken for a first part, a damaged second one would cost the holder their customer number.
+  if (!raw(line, common.part) && !/^\d\d$/.test(addressMarkOf(line))) {
+    policy.flaw ??= new Flaw(line.number, 'The record lacks its part number at position 256.');
+  } else if (part === '1') {
+    policy.atHolder = !policy.holder && isHolder(line);
+    if (policy.atHolder) policy.holder = { 1: line };
+  } else if ((part === '2' || part === '3') && policy.atHolder && policy.holder) {
+    policy.holder[part] ??= line;
+  }
+}
+
+export function addToPolicy(policy: Policy, line: Line) {
+  const part = partOf(line);
+  const type = raw(line, common.type);
+  if (breaksOff(line)) {
+    policy.flaw ??= new Flaw(line.number, 'The record breaks off within its policy number.');
+  } else if (type === '0100') {
+    addPerson(policy, line, part);
+  } else if (type === '0200' && part === '1') {
+    policy.contract = { 1: line, kindsOfParts: new Set(), vehicles: [] };
+  } else if (!policy.contract) {
+    policy.flaw ??= new Flaw(line.number, "This record's contract (0200, part 1) is missing.");
+  } else if (type === '0210') {
+    addContractPart(policy.contract, line, part);
+  } else if (part === '2') {
+    policy.contract[2] = line;
+  }
+}
+
+function recordOf({ number, holder, contract }: Policy, delivery: Delivery) {
+  const line = (contract ?? holder)?.[1];
+  if (!line) return undefined;
+  const flaw = (message: string) => new Flaw(line.number, message);
+  if (contract && !number) throw flaw('The contract has no policy number.');
+  if (!holder) throw flaw('The contract has no policyholder (0100 with address mark 01).');
+
+  const customerNumber = customerNumberOf(holder) ?? (contract && customerNumberIn(contract));
+  if (!customerNumber && !contract) return undefined;
+  if (!customerNumber) throw flaw('There is no customer number, in 0100 part 2 or in 0200.');
+
+  const { addressee } = delivery;
+  const agent = identifier(line, common.agent) ?? addressee.number;
+  if (!agent) throw flaw('There is no agent number, in this record or in the header.');
+
+  const customer = customerOf(holder[1], customerNumber, delivery.homeCountry);
+  return {
+    line: line.number,
+    delivery: delivery.index,
+    revision: Number.parseInt(raw(line, common.sequence), 10) || 0,
+    agency: { number: agent, name: agent === addressee.number ? addressee.name : null },
+    customer,
+    contact: contactOf(holder, customer.country),
+    contract: contract && number ? contractOf(contract, number) : undefined,
+  };
+}
+
+/** Nothing, where the policy's records hold neither a contract nor a customer number. */
+export function finishPolicy(policy: Policy, delivery: Delivery): (PortfolioRecord | Flaw)[] {
+  try {
+    const outcome = policy.flaw ?? recordOf(policy, delivery);
+    return outcome ? [outcome] : [];
+  } catch (error) {
+    if (error instanceof Flaw) return [error];
+    throw error;
+  }
+}

@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+import type { Transaction } from '../../db/database.ts';
+import { contractColumns, customerColumns, list } from './compare.ts';
+import type { Progress } from './report.ts';
+
+const add = (table: string, columns: string[]) => sql`
+  insert into ${sql.id(table)} (${list(columns)})
+  select ${list(columns)} from ${sql.id(`incoming_${table}`)} where change = 'added'`;
+
+const change = (table: string, columns: string[], sameRow: ReturnType<typeof sql>) => sql`
+  update ${sql.id(table)} stored set (${list(columns)}) = (${list(columns, 'given')})
+  from ${sql.id(`incoming_${table}`)} given where given.change = 'changed' and ${sameRow}`;
+
+// Letters and invoices stay with the person to whom they were sent.
+const detachDocuments = sql`
+  update documents set contract_id = null from incoming_contracts moved
+  where moved.former_customer_id <> moved.customer_id
+    and (documents.customer_id, documents.contract_id) = (moved.former_customer_id, moved.id)`;
+
+const steps = {
+  agencies: [add('agencies', ['id', 'number', 'name'])],
+  customers: [
+    add('customers', ['id', 'number', ...customerColumns]),
+    change('customers', customerColumns, sql`stored.id = given.id`),
+  ],
+  contracts: [
+    add('contracts', ['customer_id', 'number', ...contractColumns]),
+    detachDocuments,
+    change(
+      'contracts',
+      ['customer_id', ...contractColumns],
+      sql`(stored.customer_id, stored.id) = (given.former_customer_id, given.id)`,
+    ),
+  ],
+};
+
+/** Writes the rows that `compare` marked, and touches no other. */
+export async function merge({ db }: Transaction, progress: Progress) {
+  for (const [table, statements] of Object.entries(steps)) {
+    progress(`Writing ${table}`);
+    for (const statement of statements) await statement.execute(db);
+  }
+  await db
+    .updateTable('installation')
+    .set({ holds_imported_rows: true })
+    .where('holds_imported_rows', '=', false)
+    .execute();
+}
