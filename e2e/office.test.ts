@@ -30,9 +30,21 @@ async function customerWrites(customer, input) {
   return sendMessage.message.threadId;
 }
 
+/** Replies reach the server. The first one's answer is lost, and so is every refresh. */
+async function loseFirstAnswer(page) {
+  let replies = 0;
+  await page.route('**/graphql', async (route) => {
+    if (route.request().postDataJSON().operationName !== 'Reply') return route.abort();
+    const response = await route.fetch();
+    return ++replies === 1 ? route.abort() : route.fulfill({ response });
+  });
+}
+
 test('a clerk clears the queue by keyboard, and can switch the keys off', async ({ page }) => {
   await signInToOffice(page, clerk);
   await expect(queueOf(page).getByRole('listitem')).toContainText([oldest, second]);
+  // axe passes over text that has exactly the colour of its background.
+  await expect(page.getByText('Open the first item')).toHaveCSS('color', 'rgb(255, 255, 255)');
   await expectAccessible(page, 'office-queue');
 
   await page.keyboard.press('j');
@@ -89,16 +101,21 @@ test('a reply outlasts a server error, an ended sign-in and a lost answer, and a
   await expect(replyField(page)).toHaveValue(text);
   expect(page.url()).toBe(address);
 
-  // Replies reach the server. The first one's answer is lost, and so is every refresh.
-  let replies = 0;
-  await page.route('**/graphql', async (route) => {
-    if (route.request().postDataJSON().operationName !== 'Reply') return route.abort();
-    const response = await route.fetch();
-    return ++replies === 1 ? route.abort() : route.fulfill({ response });
-  });
+  await loseFirstAnswer(page);
   await button(page, 'Send reply').click();
   await expect(page.getByText('No connection, so this is not confirmed.')).toBeVisible();
   await sendReply(page, text);
+
+  // The same again, but the second try uses the other button.
+  await page.unrouteAll();
+  await expect(heading(page, second)).toBeVisible();
+  await loseFirstAnswer(page);
+  await replyField(page).fill('Yes, it does.');
+  await button(page, 'Send reply').click();
+  await expect(page.getByText('No connection, so this is not confirmed.')).toBeVisible();
+  await button(page, 'Send and close').click();
+  await expect(page.getByText('Your reply did arrive.')).toBeVisible();
+  await expect(replyField(page)).toBeEmpty();
 
   const customer = await signInCustomer(demo.url, '10000004');
   const threads = await customer('{ me { threads { nodes { messages { nodes { body } } } } } }');

@@ -26,7 +26,9 @@ export async function openItem(page, subject) {
 }
 
 export async function sendReply(page, text) {
+  const address = page.url();
   await replyField(page).fill(text);
   await page.getByRole('button', { name: 'Send reply' }).click();
+  await expect(page).not.toHaveURL(address);
   await expect(page.getByText(/^Reply sent to/)).toBeVisible();
 }

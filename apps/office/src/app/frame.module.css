@@ -3,7 +3,7 @@
   flex-direction: column;
   min-height: 100dvh;
   /* With room for them, the panes scroll on their own. Otherwise the page does. */
-  @media (width >= 52rem) and (height >= 32rem) {
+  @media (width >= 52rem) {
     height: 100dvh;
   }
 }
@@ -11,8 +11,12 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  column-gap: 0.75rem;
+  column-gap: 0.5rem;
   padding: 0.25rem 0.75rem 0.25rem 1.25rem;
+  @media (width < 24rem) {
+    padding-inline: 0.5rem 0;
+    column-gap: 0;
+  }
 }
 .brand {
   display: flex;

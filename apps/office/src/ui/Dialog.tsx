@@ -13,6 +13,9 @@ interface DialogProps {
 
 export function Dialog({ side = false, ...props }: DialogProps) {
   const t = useTexts();
-  const shared = { ...props, closeButtonProps: { 'aria-label': t('close'), size: 48 } };
+  const shared = {
+    ...props,
+    closeButtonProps: { 'aria-label': t('close'), size: 48, iconSize: 20 },
+  };
   return side ? <Drawer position="right" size="sm" {...shared} /> : <Modal centered {...shared} />;
 }

@@ -29,7 +29,7 @@ ul,
 ol {
   list-style: none;
 }
-a {
+a:where(:not(.mantine-Button-root)) {
   color: var(--brand);
 }
 svg {
@@ -44,6 +44,7 @@ svg {
 }
 
 .mantine-Button-root {
+  align-content: center;
   height: auto;
   min-height: var(--target);
   max-width: 100%;

@@ -55,16 +55,26 @@ export function Timeline({ item, work }: { item: Conversation; work: ItemWork })
     ),
   );
 
+  const pane = useRef<HTMLDivElement>(null);
   const list = useRef<HTMLOListElement>(null);
   const onNewMessage = useEffectEvent(() => {
-    list.current?.lastElementChild?.scrollIntoView({ block: 'nearest' });
+    const newest = list.current?.lastElementChild;
+    // A message that is taller than the pane is read from its beginning.
+    const fits = (newest?.clientHeight ?? 0) <= (pane.current?.clientHeight ?? 0);
+    newest?.scrollIntoView({ block: fits ? 'nearest' : 'start' });
     work.noteArrived(latest.map((message) => message.id));
   });
   const newestId = latest[0]?.id;
   useEffect(() => onNewMessage(), [newestId]);
 
   return (
-    <div className={styles.timeline} role="group" aria-label={t('messages')} tabIndex={0}>
+    <div
+      ref={pane}
+      className={styles.timeline}
+      role="group"
+      aria-label={t('messages')}
+      tabIndex={0}
+    >
       <div>
         <Stale live={older} />
         {pageInfo.hasNextPage && older.data?.hasMore && (

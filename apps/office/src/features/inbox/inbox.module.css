@@ -3,7 +3,7 @@
   display: flex;
   flex-direction: column-reverse;
   flex: 1;
-  min-height: 6rem;
+  min-height: 11rem;
   padding: 1.5rem var(--gutter);
   overflow-y: auto;
   outline-offset: -2px;

@@ -15,6 +15,8 @@ import { QueuePane } from './QueuePane.tsx';
 import { useTexts } from './texts.ts';
 import { useQueue } from './use-queue.ts';
 
+const confirmationMs = 8000;
+
 export function WorkPage({ clerkId }: { clerkId: string }) {
   const t = useTexts();
   const [, navigate] = useLocation();
@@ -22,6 +24,12 @@ export function WorkPage({ clerkId }: { clerkId: string }) {
   const list = useListInAddress();
   const queue = useQueue(list);
   const [latest, setLatest] = useState<{ item: Item; action: WorkAction }>();
+
+  // A confirmation that stayed would be taken for that of a later write.
+  useEffect(() => {
+    const timer = setTimeout(() => setLatest(undefined), confirmationMs);
+    return () => clearTimeout(timer);
+  }, [latest]);
 
   const rows = queue.data?.nodes ?? [];
   const position = rows.findIndex(({ id }) => id === openId);

@@ -61,6 +61,9 @@
   }
 }
 .moves {
+  & > button {
+    flex-grow: 1;
+  }
   display: flex;
   flex-wrap: wrap;
   gap: 0.5rem;
@@ -121,7 +124,6 @@
   .back {
     display: block;
     align-self: start;
-    align-content: center;
   }
   .receipt {
     order: -1;

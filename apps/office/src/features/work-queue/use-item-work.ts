@@ -34,6 +34,12 @@ export function useItemWork(
     showDraft(newest.current);
   }
 
+  function settleArrivedDraft() {
+    const { attempt, text } = newest.current;
+    change({ attempt: undefined, text: cleanText(text) === attempt?.content ? '' : text });
+    setSetback('arrived');
+  }
+
   const changed = item.version > draft.seen.version && !pending;
 
   const work: ItemWork = {
@@ -53,10 +59,8 @@ export function useItemWork(
     },
 
     noteArrived(ids) {
-      const { attempt, text } = newest.current;
-      if (pending || !attempt || !ids.includes(attempt.id)) return;
-      change({ attempt: undefined, text: cleanText(text) === attempt.content ? '' : text });
-      setSetback('arrived');
+      const { attempt } = newest.current;
+      if (!pending && attempt && ids.includes(attempt.id)) settleArrivedDraft();
     },
 
     async perform(action, send, options) {
@@ -67,8 +71,10 @@ export function useItemWork(
       const { data, failure } = await send({ workItemId: item.id, seenVersion });
       setPending(undefined);
       if (!data?.workItem) {
-        const heldBack = data?.problems.some(({ code }) => code === 'CHANGED_MEANWHILE');
-        setSetback(failure ?? (heldBack ? 'heldBack' : 'refused'));
+        const code = data?.problems[0]?.code;
+        // The same text has arrived before, sent with another button.
+        if (code === 'ID_REUSED') settleArrivedDraft();
+        else setSetback(failure ?? (code === 'CHANGED_MEANWHILE' ? 'heldBack' : 'refused'));
         return;
       }
 
