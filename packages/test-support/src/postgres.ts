@@ -1,7 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chownSync, globSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { chownSync, existsSync, globSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
@@ -31,7 +31,10 @@ export async function startPostgres(settings: Record<string, string> = {}) {
   const user = unprivilegedUser();
   if (user) chownSync(folder, user.uid, user.gid);
   const options = { ...user, cwd: folder, env: { PATH: searchPath(), LC_ALL: 'C' } };
-  const removeFolder = () => rmSync(folder, { recursive: true, force: true, maxRetries: 10 });
+  function removeFolder() {
+    // A server that is still ending deletes files too, which makes one pass give up.
+    while (existsSync(folder)) rmSync(folder, { recursive: true, force: true, maxRetries: 10 });
+  }
 
   const password = randomUUID();
   writeFileSync(join(folder, 'password'), password);
