@@ -6,13 +6,12 @@ import type { Day } from './calendar.ts';
 import {
   emailAddress,
   identifier,
-  line,
   optional,
   pastDay,
   refuseWith,
   requiredString,
 } from './fields.ts';
-import { compact } from './text.ts';
+import { compact, visibleLine } from './text.ts';
 
 export const customerNumber = identifier(40);
 
@@ -25,7 +24,7 @@ const newPassword = password
   .regex(/\p{Nd}/u, refuseWith('PASSWORD_NEEDS_LETTER_AND_DIGIT'));
 
 const phoneNumber = (country: string) =>
-  line(40)
+  requiredString(visibleLine, 40)
     .transform((typed) => parsePhoneNumberFromString(typed, country as CountryCode))
     .refine((parsed) => parsed?.isValid(), refuseWith('PHONE_INVALID'))
     .transform((parsed) => String(parsed?.number));
@@ -42,7 +41,7 @@ export const registerForm = (insurer: { today: Day; country: string }) =>
 
 export const activateForm = z.object({
   customerNumber,
-  code: requiredString((typed) => compact(typed).replaceAll('-', ''), 100).length(
+  code: requiredString((typed) => compact(typed).replace(/[-\u2010-\u2015]/g, ''), 100).length(
     codeRules.length,
     refuseWith('CODE_LENGTH'),
   ),
@@ -52,7 +51,9 @@ export const activateForm = z.object({
 
 export const signInForm = z.object({
   login: requiredString(
-    (typed) => (typed.includes('@') ? compact(typed).toLowerCase() : compact(typed)),
+    // An address must not pass through upper case, which would turn its ß into ss.
+    (typed) =>
+      typed.includes('@') ? visibleLine(typed).replaceAll(' ', '').toLowerCase() : compact(typed),
     254,
   ),
   password,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isDay, type Day } from './calendar.ts';
 import { toProblemCode, type Problem, type ProblemCode } from './problems.ts';
-import { cleanLine, cleanText, compact } from './text.ts';
+import { cleanLine, cleanText, compact, visibleLine } from './text.ts';
 
 /** Schemas carry a problem code where zod expects a message. */
 export const refuseWith = (code: ProblemCode) => ({ error: code });
@@ -34,10 +34,10 @@ export const optional = <Output>(schema: z.ZodType<Output, string>) =>
   z
     .string()
     .nullish()
-    .transform((typed) => (typed?.trim() ? typed : null))
+    .transform((typed) => (typed && visibleLine(typed) ? typed : null))
     .pipe(schema.nullable());
 
-export const emailAddress = line(254)
+export const emailAddress = requiredString(visibleLine, 254)
   .toLowerCase()
   .regex(z.regexes.unicodeEmail, refuseWith('EMAIL_INVALID'))
   .regex(/@.+\../, refuseWith('EMAIL_INVALID'));

@@ -10,6 +10,10 @@ export function chooseLanguage(preferredTags: readonly string[]): Language {
 }
 
 const locales: Record<Language, string> = { de: 'de-DE', en: 'en-GB' };
+const dayParts: Record<Language, Intl.DateTimeFormatOptions> = {
+  de: { day: '2-digit', month: '2-digit', year: 'numeric' },
+  en: { day: 'numeric', month: 'short', year: 'numeric' },
+};
 
 /** Building a formatter is slow on a phone, so each is built on first use and kept. */
 function kept<Value>(build: () => Value) {
@@ -26,10 +30,10 @@ function buildFormats(language: Language) {
 
   const exact = euros();
   const whole = euros({ minimumFractionDigits: 0, maximumFractionDigits: 0 });
-  const calendarDay = dates({ dateStyle: 'medium', timeZone: 'UTC' });
+  const calendarDay = dates({ ...dayParts[language], timeZone: 'UTC' });
   const weekdayName = dates({ weekday: 'short', timeZone: 'UTC' });
-  const localDay = dates({ dateStyle: 'medium' });
-  const localTime = dates({ timeStyle: 'short' });
+  const localDay = dates(dayParts[language]);
+  const localTime = dates({ hour: '2-digit', minute: '2-digit' });
 
   return {
     money: (cents: number) => exact().format(cents / 100),

@@ -8,6 +8,9 @@ export const cleanText = (typed: string) =>
 
 export const cleanLine = (typed: string) => cleanText(typed).replace(/\s+/g, ' ');
 
+/** Without the characters that take up no room, which copying from a web page brings along. */
+export const visibleLine = (typed: string) => cleanLine(typed.replace(/\p{Cf}/gu, ''));
+
 /** Numbers and codes compare without regard to spaces, invisible characters and letter case. */
 export const compact = (typed: string) =>
   typed
