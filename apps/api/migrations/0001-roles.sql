@@ -22,7 +22,12 @@ begin
     end if;
     execute format('grant usage on schema public to %I', name);
   end loop;
+  -- The owner of another installation on this server holds the same roles, and must not get in.
+  execute format('revoke connect on database %I from public', current_database());
 end $$;
+
+alter table migrations enable row level security;
+alter table migrations_lock enable row level security;
 
 -- Policies call these in a sub-select, so that they run once a statement and not once a row.
 create function current_customer() returns uuid language sql stable parallel safe

@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import {
   copyOfDemoData,
   prepareDemoTemplate,
@@ -12,6 +12,8 @@ import { createTestDatabase, postgresUrl } from './databases.ts';
 
 /** Seeds the demo once. Each test file then starts from a copy. */
 export default async function setUp(project) {
+  // Every worker and every start of the program would otherwise compile the same source again.
+  process.env.NODE_COMPILE_CACHE ??= resolve('node_modules/.cache/node-compile');
   const removeTemplate = await prepareDemoTemplate();
   const folder = await (postgresUrl ? temporaryFolder() : copyOfDemoData());
   const database = postgresUrl && (await createTestDatabase());

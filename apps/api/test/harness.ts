@@ -51,12 +51,13 @@ export function useApi({ adapters = {} } = {}) {
 
     /** Waits until no job is queued or running. */
     jobsDone: () =>
-      expect
-        .poll(() => api.sql(`select name from pgboss.job where state in ('created', 'active')`), {
-          interval: 10,
-          timeout: 20_000,
-        })
-        .toEqual([]),
+      vi.waitFor(
+        async () => {
+          const open = `select name from pgboss.job where state in ('created', 'active')`;
+          expect(await api.sql(open)).toEqual([]);
+        },
+        { interval: 10, timeout: 20_000 },
+      ),
   };
 
   beforeAll(async () => {

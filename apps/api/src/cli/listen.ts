@@ -4,6 +4,8 @@ import { Mistake } from '../mistake.ts';
 import type { OpenRuntime } from './open-runtime.ts';
 import type { ListenOptions } from './options.ts';
 
+const graceMilliseconds = 5000;
+
 /** Serves until the process is told to stop, and then finishes the requests under way. */
 export async function listen(
   runtime: OpenRuntime,
@@ -28,4 +30,6 @@ export async function listen(
   const name = host.includes(':') ? `[${host}]` : host;
   announce(`http://${name}:${(app.server.address() as AddressInfo).port}`);
   await once(stopping.signal, 'abort');
+  // Browsers open spare connections that never send a request, and closing would wait for those.
+  setTimeout(() => app.server.closeAllConnections(), graceMilliseconds).unref();
 }

@@ -36,7 +36,13 @@ export async function openRuntime(
     log: createLog(environment.LOG_LEVEL ?? (isDemo ? 'warn' : 'info')),
     adapters: adaptersIn(folder),
   });
-  if (isDemo) await seedDemo(runtime.services);
+  try {
+    if (isDemo) await seedDemo(runtime.services);
+  } catch (error) {
+    // The job queue's timers would keep the process alive.
+    await runtime.stop();
+    throw error;
+  }
   return { ...runtime, environment, [Symbol.asyncDispose]: runtime.stop };
 }
 

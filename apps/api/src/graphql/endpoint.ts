@@ -30,8 +30,11 @@ const serverFault = failure(500, 'INTERNAL', 'The request failed. Try again.');
 
 /** Only a GraphQLError is meant for the caller; anything else is a fault, and its text stays here. */
 function throwFault({ errors = [] }: ExecutionResult) {
-  for (const { originalError } of errors) {
-    if (originalError && !(originalError instanceof GraphQLError)) throw originalError;
+  for (const { originalError, path } of errors) {
+    if (originalError instanceof GraphQLError) continue;
+    if (originalError) throw originalError;
+    // A value that does not fit its field. The message can quote it, so only the place is logged.
+    if (path) throw new Error(`The value of ${path.join('.')} does not fit the schema`);
   }
 }
 

@@ -4,6 +4,7 @@ import { maxDepthRule } from '@escape.tech/graphql-armor-max-depth';
 import {
   getOperationAST,
   GraphQLError,
+  NoFragmentCyclesRule,
   OperationTypeNode,
   parse,
   separateOperations,
@@ -17,6 +18,7 @@ import {
 } from 'graphql';
 import { compileQuery, isCompiledQuery, type CompiledQuery } from 'graphql-jit';
 import { LRUCache } from 'lru-cache';
+import { countSelections } from './selections.ts';
 
 export interface Operation {
   document: DocumentNode;
@@ -26,6 +28,7 @@ export interface Operation {
 }
 
 const maxLexicalTokens = 2000;
+const maxSelections = 2000;
 const limitRules = [
   maxDepthRule({ n: 12, flattenFragments: true }),
   maxAliasesRule({ n: 20 }),
@@ -48,12 +51,21 @@ function touchesPrivateRootField(schema: GraphQLSchema, document: DocumentNode) 
 
 function prepare(schema: GraphQLSchema, query: string, name: string | undefined) {
   const whole = parse(query, { maxLexicalTokens });
+  if (countSelections(whole) > maxSelections) {
+    return [new GraphQLError(`The query spreads into more than ${maxSelections} selections.`)];
+  }
+  // The other rules follow spreads, and would not come back from a cycle in good time.
+  const cycles = validate(schema, whole, [NoFragmentCyclesRule], { maxErrors: 10 });
+  if (cycles.length > 0) return cycles;
   const errors = validate(schema, whole, [...specifiedRules, ...limitRules], { maxErrors: 10 });
   if (errors.length > 0) return errors;
 
   const chosen = getOperationAST(whole, name);
   const document = chosen && separateOperations(whole)[chosen.name?.value ?? ''];
   if (!document) return [new GraphQLError('`operationName` must name one of the operations.')];
+  if (!schema.getRootType(chosen.operation)) {
+    return [new GraphQLError(`There is no ${chosen.operation} in this API.`)];
+  }
 
   const compiled = compileQuery(schema, document, name);
   if (!isCompiledQuery(compiled)) return compiled.errors ?? [];

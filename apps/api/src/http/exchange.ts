@@ -1,5 +1,6 @@
 import type {} from '@fastify/cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 
 export interface CookieName {
   name: string;
@@ -18,8 +19,12 @@ export class Exchange {
     this.#secure = secure;
   }
 
+  /** What limits count by. One IPv6 subscriber holds a whole /64 network. */
   get address() {
-    return this.#request.ip;
+    const { ip } = this.#request;
+    if (!ipaddr.isValid(ip)) return ip;
+    const bytes = ipaddr.process(ip).toByteArray();
+    return bytes.slice(0, 8).join('.');
   }
 
   get isBrowser() {

@@ -3,6 +3,7 @@ import { link, readFile, rm, writeFile } from 'node:fs/promises';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
+import { Mistake } from '../mistake.ts';
 
 export interface Keys {
   signing: webcrypto.CryptoKey;
@@ -10,6 +11,14 @@ export interface Keys {
 }
 
 const keyFile = z.object({ secret: z.base64url().min(43) });
+
+function secretIn(path: string, content: string) {
+  try {
+    return Buffer.from(keyFile.parse(JSON.parse(content)).secret, 'base64url');
+  } catch {
+    throw new Mistake(`${path} is damaged. Put it back from a backup.`);
+  }
+}
 
 export async function keysFrom(secret: Uint8Array): Promise<Keys> {
   const derive = (use: string) => Buffer.from(hkdfSync('sha256', secret, '', use, 32));
@@ -34,8 +43,7 @@ export async function loadKeys(dataFolder: string): Promise<Keys> {
     });
     await rm(draft);
   }
-  const { secret } = keyFile.parse(JSON.parse(await readFile(path, 'utf8')));
-  return keysFrom(Buffer.from(secret, 'base64url'));
+  return keysFrom(secretIn(path, await readFile(path, 'utf8')));
 }
 
 /** For short secrets and personal values, which a plain hash would not hide from guessing. */

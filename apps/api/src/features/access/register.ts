@@ -11,24 +11,34 @@ import { sendActivationCode, wrongCodeEntries } from './codes.ts';
 
 const hour = 3600;
 const requestsPerAddress: Limit = { name: 'code-requests', count: 30, seconds: hour };
+const lettersPerCustomer: Limit = { name: 'letters', count: 5, seconds: 7 * 24 * hour };
 
 const limitsPerCustomer: Record<CodeChannel, [Limit, ProblemCode][]> = {
   SMS: [
     [{ name: 'sms-pause', count: 1, seconds: codeRules.resendAfterSeconds }, 'RESEND_TOO_SOON'],
     [{ name: 'sms', count: 10, seconds: 24 * hour }, 'TOO_MANY_REQUESTS'],
   ],
-  POST: [[{ name: 'letters', count: 5, seconds: 7 * 24 * hour }, 'TOO_MANY_REQUESTS']],
+  POST: [[lettersPerCustomer, 'TOO_MANY_REQUESTS']],
 };
 
-function hasLetterInThePost({ db, now }: Transaction, customerId: string) {
-  return db
+/** Asking for an SMS again and again must not print a letter each time, nor pass their limit. */
+async function maySendLetterInstead({ db, now }: Transaction, customerId: string) {
+  const letters = await db
     .selectFrom('activation_codes')
-    .select('id')
+    .select(['tries', 'expires_at'])
     .where('customer_id', '=', customerId)
     .where('channel', '=', 'POST')
     .where('expires_at', '>', now)
-    .where('tries', '<', codeRules.tries)
-    .executeTakeFirst();
+    .execute();
+  const recentIfExpiringAfter = secondsAfter(
+    now,
+    codeRules.validSeconds.POST - lettersPerCustomer.seconds,
+  );
+  const recent = letters.filter(({ expires_at }) => expires_at > recentIfExpiringAfter);
+  return (
+    letters.every(({ tries }) => tries >= codeRules.tries) &&
+    recent.length < lettersPerCustomer.count
+  );
 }
 
 /**
@@ -65,8 +75,7 @@ export async function register(services: Services, input: unknown, address: stri
 
     const canText = codeSender.smsAvailable() && isMobileNumber(customer.phone ?? '');
     const channel = canText ? form.channel : 'POST';
-    // Asking for an SMS again and again must not print a letter each time.
-    if (channel !== form.channel && (await hasLetterInThePost(tx, customer.id))) return;
+    if (channel !== form.channel && !(await maySendLetterInstead(tx, customer.id))) return;
 
     if (channel === 'SMS') {
       await tx.db

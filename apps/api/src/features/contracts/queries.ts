@@ -18,7 +18,6 @@ export const contractsOfCustomer = defineRead((db, { customerId }: Slots<{ custo
       'coverage',
     ])
     .where('customer_id', '=', customerId)
-    .orderBy('status')
     .orderBy('kind')
     .orderBy('number'),
 );

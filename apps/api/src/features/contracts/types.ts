@@ -51,7 +51,9 @@ export function defineContracts(builder: Builder) {
       async resolve(customer, _args, { read, services }) {
         const contracts = await read.all(contractsOfCustomer, customer);
         const day = today(services);
-        return contracts.map((contract) => ({ ...contract, status: statusOn(day, contract) }));
+        return contracts
+          .map((contract) => ({ ...contract, status: statusOn(day, contract) }))
+          .sort((a, b) => contractStatuses.indexOf(a.status) - contractStatuses.indexOf(b.status));
       },
     }),
   );

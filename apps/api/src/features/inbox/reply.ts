@@ -24,8 +24,9 @@ export async function reply(tx: Transaction, clerk: Clerk, input: ReplyInput) {
   const { id, workItemId } = parseInput(ids, input);
   const item = await lockWorkItem(tx, clerk, workItemId);
   const { customerId, threadId } = item;
+  const content = ['reply', workItemId, input.body, input.close];
 
-  await once(tx, { customerId, id, content: ['reply', workItemId, input.body] }, async () => {
+  await once(tx, { customerId, id, content }, async () => {
     const { body } = parseInput(replyForm, input);
     const action = input.close ? 'REPLY_AND_CLOSE' : 'REPLY';
     await advanceWorkItem(tx, item, { action, seenVersion: input.seenVersion });

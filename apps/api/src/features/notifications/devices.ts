@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { SignedInCustomer } from '../../db/actors.ts';
 import type { Transaction } from '../../db/database.ts';
 import { defineRead, type Slots } from '../../db/reads.ts';
-import { parseInput } from '../../refusal.ts';
+import { NotSignedIn, parseInput } from '../../refusal.ts';
 import type { Services } from '../../services.ts';
 
 const deviceInput = z.object({ token: line(512), platform: z.enum(pushPlatforms) });
@@ -18,6 +18,14 @@ export async function registerPushToken(
   const { token, platform } = parseInput(deviceInput, input);
   const owner = { customer_id: customerId, sign_in_id: signInId, platform };
   await database.transaction({ role: 'access' }, async ({ db }) => {
+    // The lock puts one device's registrations, and its sign-out, one after the other.
+    await db
+      .selectFrom('sign_ins')
+      .select('id')
+      .where('customer_id', '=', customerId)
+      .where('id', '=', signInId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(() => new NotSignedIn());
     await db
       .deleteFrom('push_devices')
       .where('customer_id', '=', customerId)

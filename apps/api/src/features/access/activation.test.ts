@@ -1,0 +1,222 @@
+import { withToken } from '@insurance/test-support/clients';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { useApi } from '../../../test/harness.ts';
+import {
+  activate,
+  atOnce,
+  codesOf,
+  newcomer,
+  refused,
+  register,
+  signIn,
+} from '../../../test/operations.ts';
+
+const api = useApi();
+const password = 'ein-neues-passwort-7';
+const wrongCode = 'BBBBBBBB';
+const day = 86_400;
+
+const ask = (input = {}) => register(api.anonymous, { ...newcomer, channel: 'SMS', ...input });
+const enter = (code, input = {}) =>
+  activate(api.anonymous, { customerNumber: newcomer.customerNumber, code, password, ...input });
+
+async function codeBy(channel, input = {}) {
+  expect(await ask({ channel, ...input })).toEqual({ problems: [] });
+  await api.jobsDone();
+  return api.sentCodes.at(-1).code;
+}
+
+beforeEach(async () => {
+  await api.sql(`delete from activation_codes;
+    delete from accounts where customer_id = (select id from customers where number = '10000003');
+    update customers set phone = '+4915112345678' where number = '10000003'`);
+  api.sentCodes.length = 0;
+  api.smsAvailable = true;
+});
+
+test('check 1, activation by SMS: the code and a password open the account', async () => {
+  const { tokens, problems } = await enter(await codeBy('SMS'));
+
+  expect(problems).toEqual([]);
+  expect(await withToken(api.url, tokens.accessToken)('{ me { name } }')).toEqual({
+    me: { name: 'Helga Brückner' },
+  });
+  const activated = await api.sql('select 1 from accounts where customer_id = $1', [
+    tokens.customerId,
+  ]);
+  expect(activated).toHaveLength(1);
+  expect((await api.customer('10000003', password)).customerId).toBe(tokens.customerId);
+});
+
+test('check 2, wrong codes: the fifth voids the code, and a new one works', async () => {
+  const code = await codeBy('SMS');
+  for (let tries = 1; tries < 5; tries++) {
+    expect(await enter(wrongCode)).toMatchObject(refused('CODE_WRONG', 'code'));
+  }
+  expect(await enter(wrongCode)).toMatchObject(refused('CODE_VOID', 'code'));
+  expect(await enter(code)).toEqual({ tokens: null, ...refused('CODE_VOID', 'code') });
+
+  api.advance(61);
+  expect((await enter(await codeBy('SMS'))).problems).toEqual([]);
+});
+
+describe('a code', () => {
+  test.each([
+    ['SMS', 30 * 60 - 20, 'OK'],
+    ['SMS', 30 * 60 + 1, 'CODE_EXPIRED'],
+    ['POST', 30 * day - 20, 'OK'],
+    ['POST', 30 * day + 1, 'CODE_EXPIRED'],
+  ])('by %s, entered after %i seconds, gives %s', async (channel, seconds, answer) => {
+    const code = await codeBy(channel);
+    api.advance(seconds);
+    expect(codesOf([await enter(code)])).toEqual([answer]);
+  });
+
+  test('works on the fifth try, and a refused password costs no try', async () => {
+    const code = await codeBy('SMS');
+    await atOnce(4, () => enter(wrongCode));
+    expect(await enter(code, { password: 'kurz1' })).toMatchObject(
+      refused('PASSWORD_TOO_SHORT', 'password'),
+    );
+    expect((await enter(code)).problems).toEqual([]);
+  });
+
+  test('counts parallel guesses one by one', async () => {
+    const code = await codeBy('SMS');
+    const answers = codesOf(await atOnce(12, () => enter(wrongCode)));
+    expect(answers).toEqual([...Array(8).fill('CODE_VOID'), ...Array(4).fill('CODE_WRONG')]);
+    expect(await enter(code)).toMatchObject(refused('CODE_VOID', 'code'));
+  });
+
+  test('stays void when a request with wrong details follows', async () => {
+    const code = await codeBy('POST');
+    await atOnce(5, () => enter(wrongCode));
+    await ask({ postcode: '99999' });
+    expect(await enter(code)).toMatchObject(refused('CODE_VOID', 'code'));
+  });
+
+  test('works once, also when entered three times at once', async () => {
+    const code = await codeBy('SMS');
+    const outcomes = await atOnce(3, () => enter(code));
+    expect(outcomes.filter(({ tokens }) => tokens)).toHaveLength(1);
+    expect((await enter(code)).tokens).toBeNull();
+  });
+
+  test("opens nobody else's account", async () => {
+    const outcome = await enter(await codeBy('SMS'), { customerNumber: '10000001' });
+    expect(outcome).toEqual({ tokens: null, ...refused('CODE_WRONG', 'code') });
+  });
+
+  test('is accepted as people type it, and so are their details', async () => {
+    const code = await codeBy('SMS', { customerNumber: ' 1000 0003\u00a0', postcode: '01 067 ' });
+    const typed = ` ${code.slice(0, 4).toLowerCase()} – ${code.slice(4)}\n`;
+    expect((await enter(typed, { customerNumber: '1000\u200b0003' })).problems).toEqual([]);
+  });
+
+  test('is stored nowhere in readable form', async () => {
+    const code = await codeBy('POST');
+    expect(code).toMatch(/^[2-9A-Y]{8}$/);
+    const stored = await api.sql(`select to_jsonb(c) from activation_codes c
+      union all select to_jsonb(j) from pgboss.job j`);
+    expect(stored.length).toBeGreaterThan(1);
+    expect(JSON.stringify(stored)).not.toContain(code);
+  });
+});
+
+describe('asking again', () => {
+  test('by SMS is allowed after 60 seconds, and replaces the first code', async () => {
+    const first = await codeBy('SMS');
+    api.advance(45);
+    expect(await ask()).toEqual(refused('RESEND_TOO_SOON'));
+    api.advance(16);
+    const second = await codeBy('SMS');
+    expect(await enter(first)).toMatchObject(refused('CODE_WRONG', 'code'));
+    expect((await enter(second)).problems).toEqual([]);
+  });
+
+  test('leaves a letter valid', async () => {
+    const letter = await codeBy('POST');
+    await codeBy('SMS');
+    await codeBy('POST');
+    expect(api.sentCodes).toHaveLength(3);
+    expect((await enter(letter)).problems).toEqual([]);
+  });
+
+  test('is limited to 5 letters a week', async () => {
+    const answers = codesOf(await atOnce(6, () => ask({ channel: 'POST' })));
+    expect(answers).toEqual([...Array(5).fill('OK'), 'TOO_MANY_REQUESTS']);
+    await api.jobsDone();
+    expect(api.sentCodes).toHaveLength(5);
+  });
+
+  test('prints no more letters than that when SMS requests fall back to post', async () => {
+    api.smsAvailable = false;
+    for (let requests = 0; requests < 6; requests++) {
+      await codeBy('SMS');
+      await atOnce(5, () => enter(wrongCode));
+      api.advance(61);
+    }
+    expect(api.sentCodes).toHaveLength(5);
+    api.advance(7 * day);
+    expect((await enter(await codeBy('SMS'))).problems).toEqual([]);
+  });
+
+  test('is limited to 30 requests an hour from one address', async () => {
+    const answers = codesOf(await atOnce(31, (index) => ask({ customerNumber: `9${index}` })));
+    expect(answers).toEqual([...Array(30).fill('OK'), 'TOO_MANY_REQUESTS']);
+  });
+});
+
+describe('where a code goes', () => {
+  test('only to the phone and address on file, and a typed e-mail address is no login', async () => {
+    const typed = { phone: '0171 3920099', email: 'fremd@mail.example' };
+    await codeBy('SMS', typed);
+    const code = await codeBy('POST', typed);
+    expect(api.sentCodes).toMatchObject([
+      { channel: 'SMS', mobile: '+4915112345678' },
+      { channel: 'POST', recipient: { name: 'Helga Brückner', street: 'Elbterrasse 12' } },
+    ]);
+    expect((await enter(code)).problems).toEqual([]);
+    expect(await signIn(api.anonymous, { login: typed.email, password })).toMatchObject(
+      refused('CREDENTIALS_WRONG'),
+    );
+  });
+
+  test.each([
+    ['a landline', '+492214710100', true],
+    ['no phone', null, true],
+    ['no SMS gateway', '+4915112345678', false],
+  ])('with %s, one letter goes instead of any number of SMS', async (_case, phone, gateway) => {
+    await api.sql(`update customers set phone = $1 where number = '10000003'`, [phone]);
+    api.smsAvailable = gateway;
+    await codeBy('SMS');
+    api.advance(3600);
+    const code = await codeBy('SMS');
+    expect(api.sentCodes).toMatchObject([{ channel: 'POST' }]);
+    expect((await enter(code)).problems).toEqual([]);
+  });
+
+  test.each([
+    ['an unknown number', { customerNumber: '99999999' }],
+    ['a wrong birth date', { birthDate: '1954-03-07' }],
+    ['a wrong postcode', { postcode: '01069' }],
+    [
+      'an activated customer',
+      { customerNumber: '10000001', birthDate: '1986-05-14', postcode: '50823' },
+    ],
+  ])('nowhere for %s, with the answers that a match gets', async (_case, details) => {
+    const { customerNumber } = { ...newcomer, ...details };
+    const answers = [await ask(details), await ask(details)];
+    for (let tries = 0; tries < 5; tries++)
+      answers.push(await enter(wrongCode, { customerNumber }));
+    await api.jobsDone();
+
+    expect(answers.map(({ problems }) => problems[0]?.code)).toEqual([
+      undefined,
+      'RESEND_TOO_SOON',
+      ...Array(4).fill('CODE_WRONG'),
+      'CODE_VOID',
+    ]);
+    expect(api.sentCodes).toEqual([]);
+  });
+});
