@@ -1,5 +1,6 @@
 import { isDay, type Day } from '@insurance/domain/calendar';
 import { cleanLine, compact } from '@insurance/domain/text';
+import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 import { Flaw } from '../records.ts';
 import type { Line } from '../text-file.ts';
@@ -48,13 +49,16 @@ export function cents(line: Line, span: Span, name: string) {
   return Number(written);
 }
 
+// A century has fewer days than a portfolio has dates.
+const checkedDays = new LRUCache<string, boolean>({ max: 50_000, memoMethod: isDay });
+
 /** The standard writes 00 for an unknown day or month. `ifVague` says what then stands for it. */
 export function day(line: Line, span: Span, name: string, ifVague: 'first' | 'last' | 'none') {
   const written = raw(line, span);
   if (/^0*$/.test(written)) return null;
   const [date, month, year] = [written.slice(0, 2), written.slice(2, 4), written.slice(4)];
   const earliest: Day = `${year}-${month.replace('00', '01')}-${date.replace('00', '01')}`;
-  if (!isDay(earliest)) throw invalid(line, span, name, 'a date as DDMMYYYY');
+  if (!checkedDays.memo(earliest)) throw invalid(line, span, name, 'a date as DDMMYYYY');
 
   if ((date !== '00' && month !== '00') || ifVague === 'first') return earliest;
   if (ifVague === 'none') return null;

@@ -1,5 +1,6 @@
 import { emailAddress } from '@insurance/domain/fields';
 import { bestPhoneNumber } from '@insurance/domain/phone';
+import { LRUCache } from 'lru-cache';
 import { Flaw, type ImportedContact, type ImportedCustomer } from '../records.ts';
 import type { Line } from '../text-file.ts';
 import { isoCountry } from './countries.ts';
@@ -73,6 +74,12 @@ export function customerOf(line: Line, number: string, homeCountry: string): Imp
   };
 }
 
+// Checking phone numbers is the dearest step of reading, and each contract repeats its holder's.
+const recentPhones = new LRUCache<string, { phone: string | null }, [string[], string]>({
+  max: 10_000,
+  memoMethod: (_key, _stale, { context }) => ({ phone: bestPhoneNumber(...context) }),
+});
+
 /** What is no valid phone number or e-mail address is passed over: codes are sent to these. */
 export function contactOf(person: PersonLines, country: string): ImportedContact | undefined {
   if (!person[2] && !person[3]) return undefined;
@@ -86,5 +93,6 @@ export function contactOf(person: PersonLines, country: string): ImportedContact
     if (/^[1-3]\d$/.test(type)) phones.push(value);
     if (type === '50') email ??= emailAddress.safeParse(value.toWellFormed()).data ?? null;
   }
-  return { email, phone: bestPhoneNumber(phones, country) };
+  const key = [country, ...phones].join('\n');
+  return { email, ...recentPhones.memo(key, { context: [phones, country] }) };
 }
