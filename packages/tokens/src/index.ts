@@ -72,3 +72,10 @@ export const contractStatusTones = {
   PENDING: 'warning',
   ENDED: 'neutral',
 } as const satisfies Record<string, Tone>;
+
+/** A linden leaf shaped like a shield, as SVG paths on a square of 100. */
+export const mark = {
+  leaf: 'M50 7C61 15 73 19 85 19V46C85 68 70 84 50 94C30 84 15 68 15 46V19C27 19 39 15 50 7Z',
+  veins: 'M50 29V77M50 50L37 38M50 50L63 38M50 67L33 52M50 67L67 52',
+  veinWidth: 5,
+} as const;

@@ -1,0 +1,48 @@
+import { palettes } from '@insurance/tokens';
+import type { ExpoConfig } from 'expo/config';
+
+const { light, dark } = palettes;
+const applicationId = 'example.lindenhof.service';
+
+const config: ExpoConfig = {
+  name: 'Lindenhof',
+  slug: 'insurance-customer-service',
+  version: '0.1.0',
+  scheme: 'insurance-service',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: applicationId, supportsTablet: true },
+  android: {
+    package: applicationId,
+    allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: light.brand,
+    },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { favicon: './assets/favicon.png', output: 'single' },
+  experiments: { reactCompiler: true },
+  plugins: [
+    ['expo-localization', { supportedLocales: ['de', 'en'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: light.brand }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: light.background,
+        dark: { image: './assets/splash-dark.png', backgroundColor: dark.background },
+      },
+    ],
+  ],
+};
+
+export default config;

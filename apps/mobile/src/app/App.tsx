@@ -1,0 +1,82 @@
+import { palettes } from '@insurance/tokens';
+import { useEffect, type PropsWithChildren } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as ClientProvider } from 'urql';
+import { useInsurer } from '../api/insurer';
+import { SyncProvider } from '../api/sync';
+import { keyboard } from '../device/keyboard';
+import { screenReader } from '../device/screen-reader';
+import { hideSplash, keepSplash } from '../device/splash';
+import { StatusBar } from '../device/status-bar';
+import { PushBanner } from '../features/notifications/PushBanner';
+import { useLanguage } from '../language/language';
+import { restoreSession, useSession } from '../session/session';
+import { FailedState } from '../ui/states';
+import { PaletteContext } from '../ui/theme';
+import { Navigation } from './Navigation';
+import { signedInScreens, signedOutScreens } from './screens';
+import { startUp } from './start-up';
+
+keepSplash();
+
+function Theme({ children }: PropsWithChildren) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const brand = useInsurer()?.brand[scheme] ?? palettes[scheme].brand;
+  const palette = { ...palettes[scheme], brand };
+  return (
+    <PaletteContext value={palette}>
+      <StatusBar style="auto" />
+      <View style={{ flex: 1, backgroundColor: palette.background }}>{children}</View>
+    </PaletteContext>
+  );
+}
+
+const atSignIn = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
+
+function Screens() {
+  const session = useSession();
+  switch (session.status) {
+    case 'starting':
+      return null;
+    case 'unreadable':
+      return (
+        <View style={{ flex: 1, justifyContent: 'center' }} onLayout={hideSplash}>
+          <FailedState onRetry={restoreSession} />
+        </View>
+      );
+    case 'signedOut':
+      return (
+        <Navigation
+          screens={signedOutScreens}
+          initialState={session.expired ? atSignIn : undefined}
+        />
+      );
+    case 'signedIn':
+      // Keyed, so that nothing of one customer is left on screen for the next.
+      return (
+        <ClientProvider key={session.customerId} value={session.client}>
+          <SyncProvider>
+            <Navigation screens={signedInScreens}>
+              <PushBanner />
+            </Navigation>
+          </SyncProvider>
+        </ClientProvider>
+      );
+  }
+}
+
+export function App() {
+  const language = useLanguage();
+  useEffect(() => startUp(), []);
+  useEffect(() => screenReader.setLanguage(language), [language]);
+  return (
+    <SafeAreaProvider>
+      <keyboard.Provider>
+        <Theme>
+          <Screens />
+        </Theme>
+      </keyboard.Provider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,8 @@
+// Screens that the first paint does not need. In a browser they are one script, fetched afterwards,
+// and the form libraries with them.
+export { ActivateScreen } from '../features/access/ActivateScreen';
+export { RegisterScreen } from '../features/access/RegisterScreen';
+export { SignInScreen } from '../features/access/SignInScreen';
+export { ContractScreen } from '../features/contracts/ContractScreen';
+export { NewMessageScreen } from '../features/inbox/NewMessageScreen';
+export { ThreadScreen } from '../features/inbox/ThreadScreen';

@@ -1,0 +1,29 @@
+import { refreshInsurer } from '../api/insurer';
+import { useConnection } from '../api/transport';
+import { watchConnection } from '../api/watch-connection';
+import { documentViewer } from '../device/document-viewer';
+import { onForeground } from '../device/foreground';
+import { finishSignOut, restoreSession, useSession } from '../session/session';
+import { loadLaterScreens } from './later';
+
+function catchUp() {
+  void refreshInsurer();
+  void finishSignOut();
+  void loadLaterScreens();
+}
+
+/** What runs for as long as the app does. Gives the function that stops it. */
+export function startUp() {
+  void restoreSession().then(catchUp);
+  void documentViewer.removeCopies();
+  const stops = [
+    watchConnection(),
+    useConnection.subscribe((now, before) => {
+      if (now.online && !before.online) catchUp();
+    }),
+    onForeground(() => {
+      if (useSession.getState().status === 'unreadable') void restoreSession();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,3 @@
+import type { ApiUrl } from './types';
+
+export const apiUrl: ApiUrl = () => location.origin;

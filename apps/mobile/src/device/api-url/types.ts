@@ -1,0 +1,2 @@
+/** Where the API is, without a trailing slash. */
+export type ApiUrl = () => string;

@@ -1,0 +1,3 @@
+import { getLocales } from 'expo-localization';
+
+export const deviceLanguageTags = () => getLocales().map(({ languageTag }) => languageTag);

@@ -1,0 +1,56 @@
+import { activateForm } from '@insurance/domain/access-forms';
+import { useEffect } from 'react';
+import { publicClient, request } from '../../api/client';
+import { startSession } from '../../session/session';
+import { Submit } from '../../ui/forms/Submit';
+import { TextField } from '../../ui/forms/TextField';
+import { useForm } from '../../ui/forms/use-form';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { forgetCodeRequest, useCodeRequest } from './code-request';
+import { NewCode } from './NewCode';
+import { Activate } from './operations';
+import { OwnDeviceField } from './OwnDeviceField';
+import { useAccessTexts } from './texts';
+
+const blank = { customerNumber: '', code: '', password: '', rememberDevice: false };
+
+export function ActivateScreen() {
+  const t = useAccessTexts();
+  const { details } = useCodeRequest();
+  const form = useForm(activateForm, blank, (input) =>
+    startSession(input, async () => (await request(publicClient, Activate, { input })).activate),
+  );
+  const field = { control: form.control, onSubmit: form.submit };
+
+  const { resetField } = form;
+  useEffect(() => {
+    if (!details) return;
+    resetField('customerNumber', { defaultValue: details.customerNumber });
+    resetField('code');
+  }, [details, resetField]);
+  useEffect(() => forgetCodeRequest, []);
+
+  return (
+    <Screen title={t('activate')}>
+      {details && <Notice tone="info" text={t(`sent${details.channel}`)} />}
+      <TextField
+        {...field}
+        name="customerNumber"
+        kind="customerNumber"
+        label={t('customerNumber')}
+      />
+      <TextField {...field} name="code" kind="code" label={t('code')} hint={t('codeHint')} />
+      <TextField
+        {...field}
+        name="password"
+        kind="newPassword"
+        label={t('newPassword')}
+        hint={t('newPasswordHint')}
+      />
+      <OwnDeviceField control={form.control} />
+      <Submit form={form} label={t('activateAccount')} />
+      <NewCode />
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { registerForm } from '@insurance/domain/access-forms';
+import { codeChannels } from '@insurance/domain/access-rules';
+import { dayAt } from '@insurance/domain/calendar';
+import { useState } from 'react';
+import { useInsurer } from '../../api/insurer';
+import type { ScreenProps } from '../../routes';
+import { BirthDateField } from '../../ui/forms/BirthDateField';
+import { RadioField } from '../../ui/forms/ChoiceFields';
+import { Submit } from '../../ui/forms/Submit';
+import { TextField } from '../../ui/forms/TextField';
+import { useForm } from '../../ui/forms/use-form';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { requestCode } from './code-request';
+import { useAccessTexts } from './texts';
+
+const blank = {
+  customerNumber: '',
+  birthDate: '',
+  postcode: '',
+  email: '',
+  phone: '',
+  channel: 'SMS',
+} as const;
+
+export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
+  const t = useAccessTexts();
+  const { timeZone = 'UTC', country = 'DE', smsAvailable = true } = useInsurer() ?? {};
+  const [openedAt] = useState(() => new Date());
+  const schema = registerForm({ today: dayAt(openedAt, timeZone), country });
+
+  const form = useForm(schema, blank, async (details) => {
+    const problems = await requestCode(smsAvailable ? details : { ...details, channel: 'POST' });
+    if (problems.length === 0) navigation.navigate('Activate', undefined, { pop: true });
+    return problems;
+  });
+  const { control } = form;
+
+  return (
+    <Screen title={t('register')}>
+      <Text colour="muted">{t('registerIntro')}</Text>
+      <TextField
+        control={control}
+        name="customerNumber"
+        kind="customerNumber"
+        label={t('customerNumber')}
+        hint={t('customerNumberHint')}
+      />
+      <BirthDateField control={control} name="birthDate" label={t('birthDate')} />
+      <TextField control={control} name="postcode" kind="postcode" label={t('postcode')} />
+      <TextField
+        control={control}
+        name="email"
+        kind="email"
+        label={t('email')}
+        hint={t('contactHint')}
+        optional
+      />
+      <TextField control={control} name="phone" kind="phone" label={t('phone')} optional />
+      {smsAvailable ? (
+        <RadioField
+          control={control}
+          name="channel"
+          label={t('channel')}
+          options={codeChannels.map((value) => ({
+            value,
+            label: t(value),
+            hint: t(`${value}Hint`),
+          }))}
+        />
+      ) : (
+        <Notice tone="info" text={t('smsDown')} />
+      )}
+      <Submit form={form} label={t('sendCode')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { VariablesOf } from 'gql.tada';
+import { create } from 'zustand';
+import { publicClient, request } from '../../api/client';
+import { refreshInsurer } from '../../api/insurer';
+import { Register } from './operations';
+
+type Details = VariablesOf<typeof Register>['input'];
+
+/** What was last asked for, so that a new code takes one tap. It is kept in memory only. */
+export const useCodeRequest = create<{ details?: Details; count: number; smsSentAt?: number }>(
+  () => ({ count: 0 }),
+);
+
+export const forgetCodeRequest = () => useCodeRequest.setState({ count: 0 }, true);
+
+export async function requestCode(details: Details) {
+  const { problems } = (await request(publicClient, Register, { input: details })).register;
+  if (problems.length === 0) {
+    useCodeRequest.setState(({ count, smsSentAt }) => ({
+      details,
+      count: count + 1,
+      smsSentAt: details.channel === 'SMS' ? Date.now() : smsSentAt,
+    }));
+    void refreshInsurer();
+  }
+  return problems;
+}

@@ -1,0 +1,2 @@
+export { useContractName } from './contract';
+export { ContractRow } from './ContractRow';

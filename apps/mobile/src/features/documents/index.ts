@@ -1,0 +1,1 @@
+export { ContractDocuments } from './ContractDocuments';

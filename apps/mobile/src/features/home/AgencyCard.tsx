@@ -1,0 +1,85 @@
+import { addressLines } from '@insurance/domain/address';
+import { openingRows } from '@insurance/domain/opening-hours';
+import { space } from '@insurance/tokens';
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState, type PropsWithChildren } from 'react';
+import { useInsurer } from '../../api/insurer';
+import type { Customer } from '../../api/sync';
+import { dial } from '../../device/contact';
+import { useFormats } from '../../language/language';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Icon, type Glyph } from '../../ui/Icon';
+import { Notice } from '../../ui/Notice';
+import { Row, Stack } from '../../ui/Stack';
+import { Heading, Text } from '../../ui/Text';
+import { useHomeTexts } from './texts';
+
+function Detail({ glyph, children }: PropsWithChildren<{ glyph: Glyph }>) {
+  return (
+    <Row gap="m" style={{ alignItems: 'flex-start' }}>
+      <Icon glyph={glyph} colour="muted" />
+      <Stack fill>{children}</Stack>
+    </Row>
+  );
+}
+
+export function AgencyCard({ agency }: { agency: Customer['agency'] }) {
+  const t = useHomeTexts();
+  const format = useFormats();
+  const navigation = useNavigation();
+  const insurer = useInsurer();
+  const [cannotDial, setCannotDial] = useState(false);
+  const phone = agency.phone ?? insurer?.servicePhone;
+  const hours = openingRows(agency.hours);
+
+  return (
+    <Card>
+      <Stack>
+        <Text size="small" colour="muted">
+          {t('yourAgency')}
+        </Text>
+        <Heading>{agency.name}</Heading>
+      </Stack>
+      <Stack gap="s">
+        {agency.address && (
+          <Detail glyph={MapPin}>
+            <Text>{addressLines(agency.address).join(', ')}</Text>
+          </Detail>
+        )}
+        {hours.length > 0 && (
+          <Detail glyph={Clock}>
+            {hours.map(({ firstDay, lastDay, times }) => (
+              <Row key={firstDay} wrap spread accessible style={{ columnGap: space.m }}>
+                <Text>{[...new Set([firstDay, lastDay])].map(format.weekday).join('–')}</Text>
+                <Text figures>{times}</Text>
+              </Row>
+            ))}
+          </Detail>
+        )}
+      </Stack>
+      <Row gap="m" wrap>
+        <Button
+          grow
+          glyph={MessageCircle}
+          label={t('message')}
+          onPress={() => navigation.navigate('NewMessage')}
+        />
+        {phone && (
+          <Button
+            grow
+            kind="secondary"
+            glyph={Phone}
+            label={t('call')}
+            onPress={async () => setCannotDial((await dial(phone)).status !== 'ok')}
+          />
+        )}
+      </Row>
+      {phone && cannotDial && <Notice tone="info" text={t('noDialler', { phone })} />}
+    </Card>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
+import { space } from '@insurance/tokens';
+import { useInsurer } from '../../api/insurer';
+import { useSync, type Customer } from '../../api/sync';
+import { LinkRow, RowGroup, Section } from '../../ui/Card';
+import { IconTile } from '../../ui/Icon';
+import { Mark } from '../../ui/Mark';
+import { Frame, ScreenTitle, Scroll } from '../../ui/Screen';
+import { Row, Stack } from '../../ui/Stack';
+import { Loaded } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { ContractRow } from '../contracts';
+import { AgencyCard } from './AgencyCard';
+import { useHomeTexts } from './texts';
+
+const contractsShown = 3;
+
+function UnreadLink({ count }: { count: number }) {
+  const t = useHomeTexts();
+  const navigation = useNavigation();
+  if (count === 0) return null;
+  return (
+    <RowGroup>
+      <LinkRow
+        leading={<IconTile glyph={Mail} />}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Inbox' })}
+      >
+        <Text strong>{t('unread', { count })}</Text>
+      </LinkRow>
+    </RowGroup>
+  );
+}
+
+function FirstContracts({ contracts }: Pick<Customer, 'contracts'>) {
+  const t = useHomeTexts();
+  const navigation = useNavigation();
+  if (contracts.length === 0) return null;
+  return (
+    <Section title={t('yourContracts')}>
+      <RowGroup>
+        {contracts.slice(0, contractsShown).map((contract) => (
+          <ContractRow key={contract.id} contract={contract} brief />
+        ))}
+        {contracts.length > contractsShown && (
+          <LinkRow onPress={() => navigation.navigate('Tabs', { screen: 'Contracts' })}>
+            <Text strong colour="brand">
+              {t('allContracts', { count: contracts.length })}
+            </Text>
+          </LinkRow>
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function HomeScreen() {
+  const t = useHomeTexts();
+  const sync = useSync();
+  const insurer = useInsurer();
+  return (
+    <Frame inTabs>
+      <Scroll>
+        <Stack gap="l" style={{ paddingTop: space.l }}>
+          <Row gap="s">
+            <Mark size={24} />
+            <Text size="small" strong colour="brand">
+              {insurer?.name}
+            </Text>
+          </Row>
+          <ScreenTitle size="title" windowTitle={t('home')}>
+            {sync.data ? t('greeting', { name: sync.data.name }) : t('home')}
+          </ScreenTitle>
+        </Stack>
+        <Loaded query={sync}>
+          {(customer) => (
+            <>
+              <UnreadLink count={customer.unreadMessages} />
+              <AgencyCard agency={customer.agency} />
+              <FirstContracts contracts={customer.contracts} />
+            </>
+          )}
+        </Loaded>
+      </Scroll>
+    </Frame>
+  );
+}

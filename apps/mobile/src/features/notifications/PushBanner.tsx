@@ -1,0 +1,67 @@
+import { space } from '@insurance/tokens';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { use, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSync } from '../../api/sync';
+import { screenReader } from '../../device/screen-reader';
+import { Button } from '../../ui/Button';
+import { layout } from '../../ui/Screen';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useUiTexts } from '../../ui/texts';
+import { makeStyles } from '../../ui/theme';
+import { useNotificationTexts } from './texts';
+import { usePushToken } from './use-push-token';
+import { usePushes } from './use-pushes';
+
+function Banner({ onOpen, onClose }: { onOpen: () => void; onClose: () => void }) {
+  const t = useNotificationTexts();
+  const ui = useUiTexts();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const text = t('message');
+  useEffect(() => screenReader.announce(text), [text]);
+  return (
+    // It takes the top of the window, so the screen below no longer has to avoid the notch.
+    <View style={[styles.banner, { paddingTop: top, marginBottom: -top }]}>
+      <Row wrap style={[layout.column, styles.content]}>
+        <Stack fill style={styles.words}>
+          <Text role="status" strong colour="infoText">
+            {text}
+          </Text>
+        </Stack>
+        <Button kind="quiet" label={t('open')} onPress={onOpen} />
+        <Button kind="quiet" iconOnly glyph={X} label={ui('close')} onPress={onClose} />
+      </Row>
+    </View>
+  );
+}
+
+/** Shows a push that arrives while the app is open, until its thread is read or it is closed. */
+export function PushBanner() {
+  const navigation = use(NavigationContainerRefContext);
+  const threads = useSync().data?.threads.nodes;
+  const [threadId, setThreadId] = useState<string>();
+  usePushToken();
+  usePushes((payload) => {
+    if (payload.type === 'message' && typeof payload.threadId === 'string') {
+      setThreadId(payload.threadId);
+    }
+  });
+
+  if (!threads?.some(({ id, unread }) => id === threadId && unread > 0)) return null;
+  return (
+    <Banner
+      onOpen={() => navigation?.navigate('Thread', { id: threadId })}
+      onClose={() => setThreadId(undefined)}
+    />
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  banner: { zIndex: 1, backgroundColor: palette.infoFill },
+  content: { paddingLeft: space.l, paddingVertical: space.xs },
+  words: { flexBasis: 180 },
+}));

@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+// Features navigate by these names, so they need not import each other. In a browser, parameters
+// become part of the address: they hold ids, never personal details.
+
+export type TabRoutes = Record<'Home' | 'Contracts' | 'Inbox' | 'Claims' | 'Profile', undefined>;
+
+export type Routes = {
+  Welcome: undefined;
+  SignIn: undefined;
+  Register: undefined;
+  Activate: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Contract: { id: string };
+  Thread: { id: string };
+  NewMessage: { contractId?: string } | undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation is typed
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

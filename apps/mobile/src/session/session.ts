@@ -1,0 +1,93 @@
+import type { Client } from 'urql';
+import { create } from 'zustand';
+import { createCustomerClient, publicClient, request } from '../api/client';
+import { graphql } from '../api/graphql';
+import { documentViewer } from '../device/document-viewer';
+import { secrets } from '../device/secrets';
+import { createCredentials } from './credentials';
+import { forgetSignIn, readSignIn, storeSignIn, type StoredSignIn } from './stored-sign-in';
+
+type Session =
+  | { status: 'starting' }
+  /** Secure storage did not answer, which is not the same as being signed out. */
+  | { status: 'unreadable' }
+  | { status: 'signedOut'; expired: boolean }
+  | { status: 'signedIn'; customerId: string; client: Client; close: () => StoredSignIn };
+
+export const useSession = create<Session>(() => ({ status: 'starting' }));
+const become = (session: Session) => useSession.setState(session, true);
+
+function open(stored: StoredSignIn, accessToken?: string) {
+  const { authorise, close } = createCredentials(stored, accessToken, () => {
+    void leave({ expired: true });
+  });
+  const client = createCustomerClient(authorise);
+  become({ status: 'signedIn', customerId: stored.customerId, client, close });
+}
+
+async function leave({ expired }: { expired: boolean }) {
+  const session = useSession.getState();
+  if (session.status !== 'signedIn') return;
+  const stored = session.close();
+  if (!expired) await storeSignIn('ending', stored);
+  await Promise.all([forgetSignIn('sign-in'), documentViewer.removeCopies()]);
+  become({ status: 'signedOut', expired });
+}
+
+const SignOut = graphql(`
+  mutation SignOut($input: RefreshInput!) {
+    signOut(input: $input) {
+      problems {
+        code
+      }
+    }
+  }
+`);
+
+/** Tells the server of a sign-out, now or when it can next be reached, so that pushes stop. */
+export async function finishSignOut() {
+  const ending = await readSignIn('ending');
+  if (ending.status !== 'ok' || !ending.value) return;
+  const input = { refreshToken: ending.value.refreshToken };
+  await request(publicClient, SignOut, { input }).then(
+    () => forgetSignIn('ending'),
+    () => undefined,
+  );
+}
+
+export async function signOut() {
+  await leave({ expired: false });
+  await finishSignOut();
+}
+
+export async function restoreSession() {
+  const stored = await readSignIn('sign-in');
+  if (stored.status !== 'ok') become({ status: 'unreadable' });
+  else if (stored.value) open(stored.value);
+  else become({ status: 'signedOut', expired: false });
+}
+
+interface Tokens {
+  customerId: string;
+  accessToken: string;
+  refreshToken: string | null;
+}
+
+/** Runs a mutation that gives tokens, and opens the app with them. Gives its problems. */
+export async function startSession<Problem>(
+  { rememberDevice }: { rememberDevice?: boolean | null },
+  obtain: () => Promise<{ tokens: Tokens | null; problems: Problem[] }>,
+) {
+  // A browser has one cookie, so the old sign-in has to end before a new one takes it.
+  await finishSignOut();
+  const { tokens, problems } = await obtain();
+  if (tokens) {
+    const { customerId, refreshToken, accessToken } = tokens;
+    if (refreshToken === null) await forgetSignIn('ending');
+    const ownDevice = !secrets.mayBeShared || rememberDevice === true;
+    const stored = { customerId, refreshToken, ownDevice };
+    await storeSignIn('sign-in', stored);
+    open(stored, accessToken);
+  }
+  return problems;
+}

@@ -1,0 +1,89 @@
+import { radii, sizes, space } from '@insurance/tokens';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { Pressable } from 'react-native';
+import { RowGroup } from './Card';
+import { Icon } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+
+interface Labelled {
+  label: string;
+  hint?: string;
+}
+
+interface ChoiceProps extends Labelled {
+  role: 'checkbox' | 'radio';
+  checked: boolean;
+  onPress: () => void;
+}
+
+const glyphs = { checkbox: [Square, SquareCheck], radio: [Circle, CircleCheck] } as const;
+
+export function Choice({ role, checked, onPress, label, hint }: ChoiceProps) {
+  const styles = useStyles();
+  // react-native-web presses only buttons on the space bar.
+  const onKeyDown = (event: { key: string; preventDefault: () => void }) => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  };
+  return (
+    <Pressable
+      role={role}
+      aria-checked={checked}
+      onPress={onPress}
+      {...({ onKeyDown } as object)}
+      style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
+    >
+      <Icon glyph={glyphs[role][checked ? 1 : 0]} colour={checked ? 'brand' : 'muted'} size={24} />
+      <Stack fill>
+        <Text strong={checked}>{label}</Text>
+        {hint && (
+          <Text size="small" colour="muted">
+            {hint}
+          </Text>
+        )}
+      </Stack>
+    </Pressable>
+  );
+}
+
+export interface RadioGroupProps<Value> {
+  label: string;
+  options: readonly (Labelled & { value: Value })[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function RadioGroup<Value extends string>(props: RadioGroupProps<Value>) {
+  return (
+    <Stack role="radiogroup" aria-label={props.label}>
+      <RowGroup>
+        {props.options.map(({ value, ...words }) => (
+          <Choice
+            key={value}
+            role="radio"
+            checked={value === props.value}
+            onPress={() => props.onChange(value)}
+            {...words}
+          />
+        ))}
+      </RowGroup>
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  choice: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    gap: space.m,
+    padding: space.l,
+    borderRadius: radii.card,
+  },
+  pressed: { backgroundColor: palette.pressed },
+}));

@@ -1,0 +1,20 @@
+import { Notice } from '../Notice';
+import { useFormTexts, useProblemTexts } from './texts';
+import type { Failure } from './use-action';
+
+export function useDuration() {
+  const t = useFormTexts();
+  return (seconds: number) => {
+    if (seconds <= 60) return t('seconds', { count: seconds });
+    if (seconds <= 7200) return t('minutes', { count: Math.ceil(seconds / 60) });
+    return t('hours', { count: Math.ceil(seconds / 3600) });
+  };
+}
+
+export function FailureNotice({ failure }: { failure: Failure | null }) {
+  const t = useProblemTexts();
+  const duration = useDuration();
+  if (!failure) return null;
+  const wait = duration(failure.retryAfterSeconds ?? 60);
+  return <Notice tone="danger" text={t(failure.reason, { wait })} />;
+}

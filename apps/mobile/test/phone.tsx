@@ -1,0 +1,53 @@
+import { demoPassword } from '@insurance/test-support/clients';
+import { startDemo } from '@insurance/test-support/demo';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../src/app/App';
+import { useSession } from '../src/session/session';
+import { pushService } from './fakes/notifications';
+import { keychain } from './fakes/secure-store';
+
+/** A real demo server for the file's tests, and a newly installed app for each of them. */
+export function usePhone() {
+  const demo = {};
+  beforeAll(async () => {
+    Object.assign(demo, await startDemo());
+    process.env.EXPO_PUBLIC_API_URL = demo.url;
+  });
+  afterAll(() => demo.stop());
+  beforeEach(async () => {
+    keychain.values.clear();
+    keychain.locked = false;
+    pushService.status = 'undetermined';
+    await AsyncStorage.clear();
+  });
+  return demo;
+}
+
+/** Starts the app, or starts it again: what is stored stays, and the session in memory goes. */
+export async function launch() {
+  await cleanup();
+  useSession.setState({ status: 'starting' }, true);
+  await render(<App />);
+}
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+export const openTab = async (name) =>
+  fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}`)));
+export const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+export async function submitSignIn(login) {
+  await type('Customer number or e-mail', login);
+  await type('Password', demoPassword);
+  await press('Sign in');
+  await expectText(/^Hello, /);
+}
+
+export async function signIn(login = '10000001') {
+  await launch();
+  await press('Sign in');
+  await submitSignIn(login);
+}

@@ -1,0 +1,39 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory cannot use imports */
+import { configure } from '@testing-library/react-native';
+
+jest.mock('expo-secure-store', () => require('./fakes/secure-store'));
+jest.mock('expo-notifications', () => require('./fakes/notifications'));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+// Nothing is laid out here, so the list is told the sizes that it would measure.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(900),
+    measureFirstChildLayout: sized(900),
+    measureItemLayout: sized(100),
+  };
+});
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Answers from the real server arrive when they do, outside any `act`.
+const reportError = console.error;
+console.error = (message, ...rest) => {
+  if (!/act\(/.test(String(message))) reportError(message, ...rest);
+};

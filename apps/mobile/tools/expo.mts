@@ -1,0 +1,21 @@
+// Runs Expo's command line with the settings that every build of this app needs.
+import { spawnSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+
+const args = process.argv.slice(2);
+const { status } = spawnSync(
+  process.execPath,
+  [fileURLToPath(import.meta.resolve('expo/bin/cli')), ...args],
+  {
+    stdio: 'inherit',
+    cwd: new URL('..', import.meta.url),
+    env: {
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+      ...process.env,
+      // Key pinning covers React Native's own networking, and not Expo's replacement for `fetch`.
+      EXPO_PUBLIC_USE_RN_FETCH: '1',
+    },
+  },
+);
+process.exitCode = status ?? 1;

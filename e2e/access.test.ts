@@ -1,0 +1,115 @@
+import { signInCustomer } from '@insurance/test-support/clients';
+import { expect } from '@playwright/test';
+import {
+  activate,
+  button,
+  field,
+  heading,
+  notYetActivated,
+  openTab,
+  register,
+  row,
+  shown,
+  signIn,
+} from './support/app.ts';
+import { test } from './support/fixtures.ts';
+
+test('check 1, activation by SMS: Home opens and the account is activated', async ({
+  page,
+  demo,
+}) => {
+  await page.goto('/');
+  await register(page, notYetActivated, 'By SMS');
+  await expect(page.getByRole('button', { name: 'New SMS in' })).toBeDisabled();
+  const code = await demo.nextCode();
+  expect(demo.output.stdout).toContain('SMS to +4915112345678');
+
+  await activate(page, `${code.slice(0, 4)} ${code.slice(4)}`.toLowerCase());
+
+  await expect(heading(page, 'Hello, Helga Brückner')).toBeVisible();
+  const customer = await signInCustomer(demo.url, '10000003', 'Lindenblüte 2027');
+  expect(await customer('{ me { name } }')).toEqual({ me: { name: 'Helga Brückner' } });
+});
+
+test('check 2, wrong codes: the fifth voids the code and a new request is prompted', async ({
+  page,
+  demo,
+}) => {
+  await page.goto('/');
+  await register(page, notYetActivated, 'By SMS');
+  const code = await demo.nextCode();
+
+  for (const digit of '1234') {
+    await activate(page, `0000000${digit}`);
+    await expect(shown(page, 'This code is not right')).toBeVisible();
+  }
+  for (const entry of ['00000005', code]) {
+    await activate(page, entry);
+    await expect(shown(page, 'the code is void. Please request a new one.')).toBeVisible();
+  }
+
+  await button(page, 'Send a code by post').click();
+  await expect(shown(page, 'A new code has been requested.')).toBeVisible();
+  await activate(page, await demo.nextCode());
+  await expect(heading(page, 'Hello, Helga Brückner')).toBeVisible();
+});
+
+test('a browser keeps the sign-in only if it is the customer’s own', async ({ page, context }) => {
+  async function expectNewTabToShow(title) {
+    const tab = await context.newPage();
+    await tab.goto('/');
+    await expect(heading(tab, title)).toBeVisible();
+    await tab.close();
+  }
+  async function signOut() {
+    await openTab(page, 'Profile');
+    await button(page, 'Sign out').click();
+    await expect.poll(() => context.cookies()).toEqual([]);
+  }
+
+  await signIn(page);
+  await page.reload();
+  await expect(heading(page, 'Hello, Anna Lindner')).toBeVisible();
+  await expectNewTabToShow('Your insurance, always at hand');
+  await signOut();
+
+  await signIn(page, '10000002', { ownDevice: true });
+  await expectNewTabToShow('Hello, Jonas');
+  await signOut();
+  await expectNewTabToShow('Your insurance, always at hand');
+});
+
+test('an ended sign-in leads to Sign in, and the unsent message waits', async ({ page, demo }) => {
+  await signIn(page);
+  await button(page, 'Message').click();
+  await field(page, 'Message').fill('Noch nicht fertig');
+  await (
+    await signInCustomer(demo.url)
+  )('mutation { signOutEverywhere { problems { code } } }');
+
+  await button(page, 'Send').click();
+  await expect(shown(page, 'You have been signed out.')).toBeVisible();
+  await field(page, 'Customer number or e-mail').fill(' Anna.Lindner@mail.example ');
+  await field(page, 'Password').fill('demo-passwort-1');
+  await field(page, 'Password').press('Enter');
+
+  await button(page, 'Message').click();
+  await expect(field(page, 'Message')).toHaveValue('Noch nicht fertig');
+});
+
+test.describe('on a German device', () => {
+  test.use({ locale: 'de-AT' });
+
+  test('the app speaks German until it is switched', async ({ page }) => {
+    await page.goto('/');
+    await row(page, 'Anna Lindner').click();
+    await openTab(page, 'Verträge');
+    await expect(row(page, 'KF-4100231')).toContainText('742,80 € im Jahr');
+    await expect(page.locator('html')).toHaveAttribute('lang', 'de');
+
+    await openTab(page, 'Profil');
+    await page.getByRole('radio', { name: 'English' }).press('Space');
+    await page.reload();
+    await expect(shown(page, '14 May 1986')).toBeVisible();
+  });
+});

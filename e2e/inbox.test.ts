@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { replyAsClerk, signInClerk, signInCustomer } from '@insurance/test-support/clients';
+import { expect } from '@playwright/test';
+import { button, field, heading, row, shown, signIn, writeToAgency } from './support/app.ts';
+import { expectAccessible, test } from './support/fixtures.ts';
+
+test('check 11, agency reply: a push arrives and the thread shows unread 1', async ({
+  page,
+  demo,
+}) => {
+  await signIn(page, '10000002');
+  await writeToAgency(page, 'Umzug', 'Ich ziehe im Mai um. <b>Was</b> nun?');
+  await expect(shown(page, 'Ich ziehe im Mai um. <b>Was</b> nun?')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await replyAsClerk(await signInClerk(demo.url, 'hamburg@lindenhof.example'), 'Umzug', 'Wohin?');
+  await expect(async () => {
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect(shown(page, 'Your agency has replied.')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await expect(row(page, 'Umzug')).toContainText('1 unread');
+  await expect(page.getByRole('tab', { name: 'Inbox, 1 unread' })).toBeVisible();
+
+  await row(page, 'Umzug').click();
+  await expect(shown(page, 'Deniz Aydın')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
+  await expect(row(page, 'Umzug')).not.toContainText('unread');
+});
+
+test('a server error keeps the text, and a message whose reply was lost arrives once', async ({
+  page,
+  demo,
+}) => {
+  await signIn(page, '10000002');
+  await button(page, 'Message').click();
+  await field(page, 'Message').fill('Bitte rufen Sie mich an.');
+
+  await page.route('/graphql', async (route) => {
+    if (!route.request().postData().includes('SendMessage')) return route.fallback();
+    await route.fetch();
+    await route.fulfill({ status: 502, body: 'Bad gateway' });
+  });
+  await button(page, 'Send').click();
+  await expect(page.getByRole('alert')).toContainText('Please try again');
+  await expect(field(page, 'Message')).toHaveValue('Bitte rufen Sie mich an.');
+  await expectAccessible(page, 'app-send-failed');
+
+  await page.unroute('/graphql');
+  await button(page, 'Send').click();
+  await expect(heading(page, 'Bitte rufen Sie mich an.')).toBeVisible();
+  const { me } = await (
+    await signInCustomer(demo.url, '10000002')
+  )('{ me { threads { nodes { messages { nodes { body } } } } } }');
+  expect(me.threads.nodes).toEqual([
+    { messages: { nodes: [{ body: 'Bitte rufen Sie mich an.' }] } },
+  ]);
+});
+
+test('a long conversation opens at its end, and pages back without a gap', async ({
+  page,
+  demo,
+}) => {
+  const customer = await signInCustomer(demo.url, '10000002');
+  let threadId;
+  for (let number = 1; number <= 45; number++) {
+    const { sendMessage } = await customer(
+      'mutation ($input: SendMessageInput!) { sendMessage(input: $input) { message { threadId } } }',
+      { input: { id: randomUUID(), threadId, subject: 'Lang', body: `Nummer ${number}.` } },
+    );
+    threadId = sendMessage.message.threadId;
+  }
+  async function scrollUpTo(target) {
+    await expect(async () => {
+      await page.mouse.move(200, 300);
+      await page.mouse.wheel(0, -300);
+      await expect(target).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+  }
+
+  await signIn(page, '10000002');
+  await page.goto(`/inbox/${threadId}`);
+  await expect(shown(page, 'Nummer 45.')).toBeInViewport();
+  await scrollUpTo(button(page, 'Show earlier messages'));
+  await button(page, 'Show earlier messages').click();
+  await expect(button(page, 'Show earlier messages')).toBeHidden();
+
+  await field(page, 'Message').fill('Nummer 46.');
+  await button(page, 'Send').click();
+  await expect(field(page, 'Message')).toHaveValue('');
+  await expect(shown(page, 'Nummer 46.')).toBeInViewport();
+  // The new message has pushed this one from the first page onto the second.
+  await scrollUpTo(shown(page, 'Nummer 16.'));
+  await scrollUpTo(shown(page, 'Nummer 1.'));
+});

@@ -1,0 +1,41 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import { button, field, heading, openTab, row, shown, signIn } from './support/app.ts';
+import { expectAccessible, test } from './support/fixtures.ts';
+
+test('empty, failed and offline are told apart, and each recovers', async ({ page, context }) => {
+  await signIn(page, '10000002');
+  await openTab(page, 'Inbox');
+  await expect(heading(page, 'No messages yet')).toBeVisible();
+  await expectAccessible(page, 'app-empty');
+
+  await page.route('/graphql', (route) => route.fulfill({ status: 500, body: '' }));
+  await page.goto('/contracts');
+  await expect(heading(page, 'That did not load')).toBeVisible();
+  await expectAccessible(page, 'app-failed');
+  await page.unroute('/graphql');
+  await button(page, 'Try again').click();
+  await expect(row(page, 'HR-2201190')).toBeVisible();
+
+  await context.setOffline(true);
+  await expect(shown(page, 'You are offline.')).toBeVisible();
+  await expect(row(page, 'HR-2201190')).toBeVisible();
+  await expectAccessible(page, 'app-offline');
+  await openTab(page, 'Home');
+  await button(page, 'Message').click();
+  await field(page, 'Message').fill('Aus dem Tunnel');
+  await expect(button(page, 'Send')).toBeDisabled();
+
+  await context.setOffline(false);
+  await button(page, 'Send').click();
+  await expect(heading(page, 'Aus dem Tunnel')).toBeVisible();
+});
+
+test('a contract’s policy opens as a PDF', async ({ page }) => {
+  await signIn(page);
+  await row(page, 'Kfz Komfort').click();
+  const download = page.waitForEvent('download');
+  await row(page, 'Versicherungsschein').click();
+  const content = await readFile(await (await download).path(), 'latin1');
+  expect(content).toMatch(/^%PDF-[^]*%%EOF\n$/);
+});
