@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
-    <link rel="icon" href="/icon.svg" />
+    <link rel="icon" href="/icon.png" />
   </head>
   <body>
     <div id="root"></div>

@@ -222,11 +222,12 @@ type Viewer {
 type WorkItem {
   customer: Customer!
   id: ID!
+  kind: WorkKind!
 
   """When it entered its state."""
   since: DateTime!
   state: WorkState!
-  thread: Thread!
+  thread: Thread
 
   """Send it back as `seenVersion` in a write."""
   version: Int!
@@ -246,6 +247,10 @@ type WorkItemEdge {
 type WorkItemOutcome {
   problems: [Problem!]!
   workItem: WorkItem
+}
+
+enum WorkKind {
+  MESSAGE
 }
 
 enum WorkState {

@@ -41,15 +41,16 @@ create table work_items (
   customer_id uuid not null,
   -- Follows the customer, so that one index serves an agency's queue.
   agency_id uuid not null,
-  thread_id uuid not null,
+  -- The kind says which table's row the subject is: a thread for MESSAGE.
+  kind text not null,
+  subject_id uuid not null,
   -- Text, because under row-level security an index cannot be searched by an enum.
   state text not null check (state in ('NEEDS_ACTION', 'WAITING', 'DONE')),
   since timestamptz(3) not null,
   -- Rises with each change, so that a clerk never acts on something unseen.
   version integer not null default 1,
-  unique (customer_id, thread_id),
-  foreign key (agency_id, customer_id) references customers (agency_id, id) on update cascade,
-  foreign key (customer_id, thread_id) references threads
+  unique (customer_id, kind, subject_id),
+  foreign key (agency_id, customer_id) references customers (agency_id, id) on update cascade
 );
 create index on work_items (agency_id, state, since, id);
 call allow_customer('select, insert, update (state, since, version)', 'work_items');

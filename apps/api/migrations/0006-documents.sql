@@ -23,3 +23,4 @@ create table documents (
 );
 create index on documents (customer_id, created_at, id);
 call allow_customer('select', 'documents');
+create index on documents (customer_id, contract_id, created_at, id);

@@ -1,6 +1,6 @@
 import fastifyCookie from '@fastify/cookie';
-import fastifyHelmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyError } from 'fastify';
+import helmet from 'helmet';
 import { serveDownloads } from './features/files/index.ts';
 import { customerApi } from './graphql/customer-api.ts';
 import { serveGraphQL } from './graphql/endpoint.ts';
@@ -26,7 +26,8 @@ export async function createApp(services: Services, options: { trustedProxies: s
   });
 
   await app.register(fastifyCookie, { hook: false });
-  await app.register(fastifyHelmet, {
+  // Built once: @fastify/helmet parses these options again for every request.
+  const securityHeaders = helmet({
     referrerPolicy: { policy: 'same-origin' },
     strictTransportSecurity: !services.isDemo,
     contentSecurityPolicy: {
@@ -37,6 +38,10 @@ export async function createApp(services: Services, options: { trustedProxies: s
         upgradeInsecureRequests: null,
       },
     },
+  });
+
+  app.addHook('onRequest', (request, reply, done) => {
+    securityHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined));
   });
 
   app.get('/healthz', () => ({ status: 'alive' }));

@@ -24,8 +24,15 @@ export interface Services extends Adapters {
   log: Logger;
 }
 
-export const today = ({ clock, insurer }: Pick<Services, 'clock' | 'insurer'>) =>
-  dayAt(clock(), insurer.timeZone);
+let lastDay = { key: '', day: '' };
+
+/** Asking Intl is slow, and a day can change only on a full minute. */
+export function today({ clock, insurer }: Pick<Services, 'clock' | 'insurer'>) {
+  const now = clock();
+  const key = `${Math.floor(now.getTime() / 60_000)} ${insurer.timeZone}`;
+  if (key !== lastDay.key) lastDay = { key, day: dayAt(now, insurer.timeZone) };
+  return lastDay.day;
+}
 
 export const secondsAfter = (instant: Date, seconds: number) =>
   new Date(instant.getTime() + seconds * 1000);

@@ -1,3 +1,6 @@
+export const workKinds = ['MESSAGE'] as const;
+export type WorkKind = (typeof workKinds)[number];
+
 export const workStates = ['NEEDS_ACTION', 'WAITING', 'DONE'] as const;
 export type WorkState = (typeof workStates)[number];
 

@@ -59,9 +59,9 @@ export async function replyAsClerk(
   body: string,
 ) {
   const { queue } = await clerk<{
-    queue: { nodes: { id: string; version: number; thread: { subject: string } }[] };
+    queue: { nodes: { id: string; version: number; thread: { subject: string } | null }[] };
   }>('{ queue(state: NEEDS_ACTION, first: 100) { nodes { id version thread { subject } } } }');
-  const item = queue.nodes.find(({ thread }) => thread.subject === subject);
+  const item = queue.nodes.find(({ thread }) => thread?.subject === subject);
   if (!item) throw new Error(`"${subject}" is not in the queue`);
   const { reply } = await clerk<{ reply: { problems: unknown[] } }>(
     'mutation ($input: ReplyInput!) { reply(input: $input) { problems { code } } }',

@@ -74,17 +74,19 @@ export function createDatabase(pool: pg.Pool, jobs: JobQueue, clock: Clock) {
       return result;
     },
 
-    /** One statement as the actor, in one round trip. Gives its only row as an array. */
-    selectRow(actor: Actor, text: string, values: unknown[]) {
+    /** Statements of one row each, as the actor, in one round trip. Gives all their columns. */
+    selectRow(actor: Actor, statements: { text: string; values: unknown[] }[]) {
       return withClient(async (client) => {
-        const [, result] = await together(client, () =>
+        const select = ({ text, values }: (typeof statements)[number]) =>
+          client.query<unknown[]>({ ...named(actor.role, text, values), rowMode: 'array' });
+        const [, results] = await together(client, () =>
           Promise.all([
             begin(client, actor),
-            client.query<unknown[]>({ ...named(actor.role, text, values), rowMode: 'array' }),
+            Promise.all(statements.map(select)),
             client.query('commit'),
           ]),
         );
-        return result.rows[0] ?? [];
+        return results.flatMap(({ rows }) => rows[0] ?? []);
       });
     },
 

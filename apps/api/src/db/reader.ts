@@ -14,6 +14,9 @@ interface Wanted {
 /** A page of 100 items with two look-ups each fits; nested pages under many aliases do not. */
 const maxReadsPerRequest = 250;
 
+/** A page's look-ups repeat one short statement, which is named and so planned only once. */
+const readsPerStatement = 10;
+
 const statements = new LRUCache<string, string>({
   maxSize: 4_000_000,
   sizeCalculation: (text) => text.length,
@@ -89,8 +92,12 @@ export class Reader {
     const batch = this.#batch.sort((a, b) => a.id - b.id);
     this.#batch = [];
     try {
-      const values = batch.flatMap((wanted) => wanted.values);
-      const row = await this.#database.selectRow(this.#actor, statementFor(batch), values);
+      const parts = [];
+      for (let start = 0; start < batch.length; start += readsPerStatement) {
+        const part = batch.slice(start, start + readsPerStatement);
+        parts.push({ text: statementFor(part), values: part.flatMap((wanted) => wanted.values) });
+      }
+      const row = await this.#database.selectRow(this.#actor, parts);
       batch.forEach(({ settle }, column) => settle.resolve(row[column]));
     } catch (error) {
       for (const { settle } of batch) settle.reject(error);

@@ -9,7 +9,7 @@ import type {
 import type { Sender } from '@insurance/domain/inbox-rules';
 import type { OpeningPeriod } from '@insurance/domain/opening-hours';
 import type { PushPayload, PushPlatform } from '@insurance/domain/push';
-import type { WorkState } from '@insurance/domain/work-items';
+import type { WorkKind, WorkState } from '@insurance/domain/work-items';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 /** Written as JSON text, because the driver would turn an array into a PostgreSQL array. */
@@ -109,7 +109,8 @@ export interface Tables {
   };
   work_items: CustomerRow & {
     agency_id: string;
-    thread_id: string;
+    kind: WorkKind;
+    subject_id: string;
     state: WorkState;
     since: Date;
     version: Generated<number>;

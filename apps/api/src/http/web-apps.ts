@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 
 const built = (app: string) => fileURLToPath(new URL(`../../../${app}/dist`, import.meta.url));
 
-export const webApps = { customer: built('mobile'), office: built('office') };
+const webApps = { customer: built('mobile'), office: built('office') };
 
 const hasHashInName = /[/\\](assets|_expo)[/\\]/;
 

@@ -20,7 +20,7 @@ function secretIn(path: string, content: string) {
   }
 }
 
-export async function keysFrom(secret: Uint8Array): Promise<Keys> {
+async function keysFrom(secret: Uint8Array): Promise<Keys> {
   const derive = (use: string) => Buffer.from(hkdfSync('sha256', secret, '', use, 32));
   const algorithm = { name: 'HMAC', hash: 'SHA-256' };
   const uses = ['sign', 'verify'] as const;

@@ -35,3 +35,9 @@ export interface ItemWork {
     options?: { sendsDraft: boolean },
   ) => Promise<void>;
 }
+
+/** An item has a field for each kind's subject, and only that of its own kind is set. */
+export function subjectOf<Subject>(field: Subject | null): Subject {
+  if (field === null) throw new Error('The item is of another kind');
+  return field;
+}

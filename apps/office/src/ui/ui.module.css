@@ -3,7 +3,7 @@
   width: 1em;
   height: 1em;
   background: currentColor;
-  mask: url('/icon.svg') center / contain;
+  mask: url('/icon.png') center / contain;
 }
 .tag {
   display: inline-block;

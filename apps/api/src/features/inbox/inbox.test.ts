@@ -72,7 +72,7 @@ describe('a message that is sent again', () => {
 
     expect(outcomes).toEqual(Array(7).fill({ message: outcomes[0].message, problems: [] }));
     const stored = await api.sql(`select version from threads
-      join work_items on thread_id = threads.id where subject = 'Einmal'`);
+      join work_items on subject_id = threads.id where subject = 'Einmal'`);
     expect(stored).toEqual([{ version: 1 }]);
   });
 

@@ -22,8 +22,8 @@ const ids = z.object({ id: clientId, workItemId: rowId });
 /** Gives the work item's id. */
 export async function reply(tx: Transaction, clerk: Clerk, input: ReplyInput) {
   const { id, workItemId } = parseInput(ids, input);
-  const item = await lockWorkItem(tx, clerk, workItemId);
-  const { customerId, threadId } = item;
+  const item = await lockWorkItem(tx, clerk, workItemId, 'MESSAGE');
+  const { customerId, subjectId: threadId } = item;
   const content = ['reply', workItemId, input.body, input.close];
 
   await once(tx, { customerId, id, content }, async () => {

@@ -46,7 +46,7 @@ export async function sendMessage(tx: Transaction, customerId: string, input: Se
     const thread = threadId
       ? await findThread(tx, customerId, threadId)
       : await startThread(tx, customerId, subject ?? subjectFrom(body));
-    await raiseWorkItem(tx, customerId, thread.id);
+    await raiseWorkItem(tx, { customerId, kind: 'MESSAGE', subjectId: thread.id });
     await appendMessage(tx, { customerId, threadId: thread.id, id, body });
   });
   return id;

@@ -18,7 +18,12 @@ const ReplyInput = builder.inputType('ReplyInput', {
 });
 
 builder.objectField(WorkItem, 'thread', (t) =>
-  t.field({ type: Thread, resolve: (item, _args, { read }) => read.one(threadById, item) }),
+  t.field({
+    type: Thread,
+    nullable: true,
+    resolve: ({ customerId, subjectId }, _args, { read }) =>
+      read.first(threadById, { customerId, threadId: subjectId }),
+  }),
 );
 
 builder.mutationField('reply', (t) =>

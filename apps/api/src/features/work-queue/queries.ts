@@ -7,7 +7,7 @@ import type { Tables } from '../../db/tables.ts';
 const workItems = (db: QueryCreator<Tables>, { agencyId }: Slots<{ agencyId: string }>) =>
   db
     .selectFrom('work_items')
-    .select(['id', 'customer_id as customerId', 'thread_id as threadId'])
+    .select(['id', 'customer_id as customerId', 'kind', 'subject_id as subjectId'])
     .select(['state', 'since', 'version'])
     .where('agency_id', '=', agencyId);
 

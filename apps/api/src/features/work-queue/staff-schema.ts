@@ -1,4 +1,4 @@
-import { workStates } from '@insurance/domain/work-items';
+import { workKinds, workStates } from '@insurance/domain/work-items';
 import { outcome } from '../../graphql/builder.ts';
 import { idArg, page, pageArgs } from '../../graphql/pages.ts';
 import { builder, WorkItem, WorkItemOutcome } from '../../graphql/staff-builder.ts';
@@ -6,12 +6,14 @@ import { connectionType } from '../../graphql/wrappers.ts';
 import { advanceWorkItem, lockWorkItem } from './change-state.ts';
 import { countInState, queues, workItemById } from './queries.ts';
 
+const WorkKind = builder.enumType('WorkKind', { values: workKinds });
 const WorkState = builder.enumType('WorkState', { values: workStates });
 const MoveAction = builder.enumType('MoveAction', { values: ['CLOSE', 'REOPEN'] as const });
 
 WorkItem.implement({
   fields: (t) => ({
     id: t.exposeID('id'),
+    kind: t.expose('kind', { type: WorkKind }),
     state: t.expose('state', { type: WorkState }),
     since: t.expose('since', { type: 'DateTime', description: 'When it entered its state.' }),
     version: t.exposeInt('version', { description: 'Send it back as `seenVersion` in a write.' }),

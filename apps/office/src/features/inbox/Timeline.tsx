@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { pick, read } from '../../api/client.ts';
-import type { ItemWork } from '../../api/item-work.ts';
+import { subjectOf, type ItemWork } from '../../api/item-work.ts';
 import { readPages } from '../../api/pages.ts';
 import { useLive } from '../../api/use-live.ts';
 import { useFormats } from '../../ui/i18n.ts';
@@ -40,7 +40,7 @@ function Entry({ message, work }: { message: Message; work: ItemWork }) {
 export function Timeline({ item, work }: { item: Conversation; work: ItemWork }) {
   const t = useTexts();
   const { id } = item;
-  const { nodes: latest, pageInfo } = item.conversation.messages;
+  const { nodes: latest, pageInfo } = subjectOf(item.conversation).messages;
   const [count, setCount] = useState(0);
   const older = useLive(
     useCallback(
@@ -48,7 +48,7 @@ export function Timeline({ item, work }: { item: Conversation; work: ItemWork })
         readPages({ count, after: pageInfo.endCursor }, async (after) =>
           pick(
             await read(olderMessagesQuery, { id, after }),
-            (data) => data.workItem?.thread.messages,
+            (data) => data.workItem?.thread?.messages,
           ),
         ),
       [count, id, pageInfo.endCursor],

@@ -1,6 +1,6 @@
 import type { ResultOf } from 'gql.tada';
 import { graphql, workOutcomeFields } from '../../api/graphql.ts';
-import type { ItemSummary } from '../../api/item-work.ts';
+import { subjectOf, type ItemSummary } from '../../api/item-work.ts';
 
 export const conversationSummary = graphql(`
   fragment ConversationSummary on WorkItem {
@@ -15,14 +15,10 @@ export const conversationSummary = graphql(`
   }
 `);
 
-export const summariseConversation = ({
-  thread,
-}: ResultOf<typeof conversationSummary>): ItemSummary => ({
-  subject: thread.subject,
-  preview: thread.preview.text,
-  previewIsOurs: thread.preview.sender === 'AGENCY',
-  updatedAt: thread.updatedAt,
-});
+export function summariseConversation(item: ResultOf<typeof conversationSummary>): ItemSummary {
+  const { subject, preview, updatedAt } = subjectOf(item.thread);
+  return { subject, preview: preview.text, previewIsOurs: preview.sender === 'AGENCY', updatedAt };
+}
 
 const messagePage = graphql(`
   fragment MessagePage on MessageConnection {

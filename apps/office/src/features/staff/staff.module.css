@@ -25,7 +25,7 @@
     height: 72%;
     background: currentColor;
     opacity: 0.08;
-    mask: url('/icon.svg') center / contain no-repeat;
+    mask: url('/icon.png') center / contain no-repeat;
     rotate: 18deg;
   }
   & p {

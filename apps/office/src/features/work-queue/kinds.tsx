@@ -10,12 +10,13 @@ import {
   Timeline,
 } from '../inbox/index.ts';
 
-// The one place that knows the kinds of work item. Each adds its two fragments and its case in the
-// two functions; a plain conversation is what remains.
+// The one place that knows the kinds of work item. Each adds its two fragments and its entry in
+// `kinds`.
 
 export const kindSummaries = graphql(
   `
     fragment KindSummaries on WorkItem {
+      kind
       ...ConversationSummary
     }
   `,
@@ -26,19 +27,30 @@ export const kindSummaries = graphql(
 export const kindDetails = graphql(
   `
     fragment KindDetails on WorkItem {
+      kind
       ...ConversationDetail
     }
   `,
   [conversationDetail],
 );
 
-export function summaryOf(item: ResultOf<typeof kindSummaries>): ItemSummary {
-  return summariseConversation(item);
+type Summarised = ResultOf<typeof kindSummaries>;
+type Detailed = ResultOf<typeof kindDetails>;
+
+interface Kind {
+  summary: (item: Summarised) => ItemSummary;
+  view: (item: Detailed, work: ItemWork) => { timeline: ReactNode; composer: ReactNode };
 }
 
-export function viewOf(
-  item: ResultOf<typeof kindDetails>,
-  work: ItemWork,
-): { timeline: ReactNode; composer: ReactNode } {
-  return { timeline: <Timeline item={item} work={work} />, composer: <Composer work={work} /> };
-}
+const kinds: Record<Summarised['kind'], Kind> = {
+  MESSAGE: {
+    summary: summariseConversation,
+    view: (item, work) => ({
+      timeline: <Timeline item={item} work={work} />,
+      composer: <Composer work={work} />,
+    }),
+  },
+};
+
+export const summaryOf = (item: Summarised) => kinds[item.kind].summary(item);
+export const viewOf = (item: Detailed, work: ItemWork) => kinds[item.kind].view(item, work);
