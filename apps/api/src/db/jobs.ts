@@ -7,6 +7,8 @@ import type { Connection } from './pools.ts';
 export interface Job<Services, Data extends object> {
   name: string;
   retries: number;
+  /** A cron pattern, in UTC, for a job that runs by itself on one of the servers. It gets no data. */
+  schedule?: string;
   run(services: Services, data: Data): Promise<void>;
 }
 
@@ -52,6 +54,7 @@ export async function openJobQueue({ pool, embedded }: Connection, log: Logger) 
         Promise.all(batch.map(attempt)),
       );
       workers.set(job.name, worker);
+      if (job.schedule) await boss.schedule(job.name, job.schedule, {});
     },
 
     async add(client: pg.PoolClient, name: string, data: object) {
