@@ -14,6 +14,9 @@ export type Routes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Contract: { id: string };
+  Claim: { id: string };
+  NewClaim: { contractId?: string; draftId?: string } | undefined;
+  AddInformation: { claimId: string };
   Thread: { id: string };
   NewMessage: { contractId?: string } | undefined;
 };

@@ -1,5 +1,5 @@
 import { toProblemCode } from '@insurance/domain/problems';
-import { radii, sizes, space } from '@insurance/tokens';
+import { radii, sizes, space, type Palette } from '@insurance/tokens';
 import { useEffect, useState, type ComponentProps, type PropsWithChildren } from 'react';
 import type { Control, FieldError, FieldValues, Path } from 'react-hook-form';
 import { TextInput } from 'react-native';
@@ -84,20 +84,22 @@ export function Input({ fieldId, invalid, style, onBlur, ...rest }: InputProps) 
   );
 }
 
+export const inputLook = (palette: Palette) => ({
+  ...fontOf('body'),
+  minHeight: sizes.target + space.xs,
+  minWidth: 0,
+  paddingHorizontal: space.m,
+  paddingVertical: space.m,
+  borderWidth: 1.5,
+  borderRadius: radii.control,
+  borderColor: palette.inputBorder,
+  outlineColor: palette.brand,
+  backgroundColor: palette.surface,
+  color: palette.text,
+});
+
 const useStyles = makeStyles((palette) => ({
-  input: {
-    ...fontOf('body'),
-    minHeight: sizes.target + space.xs,
-    minWidth: 0,
-    paddingHorizontal: space.m,
-    paddingVertical: space.m,
-    borderWidth: 1.5,
-    borderRadius: radii.control,
-    borderColor: palette.inputBorder,
-    outlineColor: palette.brand,
-    backgroundColor: palette.surface,
-    color: palette.text,
-  },
+  input: inputLook(palette),
   focused: { borderColor: palette.brand },
   invalid: { borderColor: palette.dangerText, outlineColor: palette.dangerText },
 }));

@@ -15,6 +15,7 @@ const kinds = {
   login: { ...verbatim, autoComplete: 'username', inputMode: 'email' },
   customerNumber: { ...verbatim, autoComplete: 'username', autoCapitalize: 'characters' },
   code: { ...verbatim, autoComplete: 'one-time-code', autoCapitalize: 'characters' },
+  iban: { ...verbatim, autoComplete: 'off', autoCapitalize: 'characters' },
   postcode: { ...verbatim, autoComplete: 'postal-code', keyboardType: 'numbers-and-punctuation' },
   email: { ...verbatim, autoComplete: 'email', inputMode: 'email' },
   phone: { ...verbatim, autoComplete: 'tel', inputMode: 'tel' },
