@@ -23,6 +23,14 @@ type Agency {
   phone: String
 }
 
+"""
+The Mixpanel project to which the app reports, once the customer has agreed.
+"""
+type Analytics {
+  token: String!
+  url: String!
+}
+
 """The brand colour for each colour scheme, as #RRGGBB."""
 type Brand {
   dark: String!
@@ -149,9 +157,16 @@ enum DocumentType {
   UPLOAD
 }
 
+type Hotlines {
+  assistance: String
+  legal: String
+}
+
 type Insurer {
+  analytics: Analytics
   brand: Brand!
   country: String!
+  hotlines: Hotlines!
 
   """The insurer and its people are invented."""
   isDemo: Boolean!

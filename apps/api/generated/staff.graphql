@@ -5,6 +5,14 @@ type Address {
   street: String
 }
 
+"""
+The Mixpanel project to which the app reports, once the customer has agreed.
+"""
+type Analytics {
+  token: String!
+  url: String!
+}
+
 """The brand colour for each colour scheme, as #RRGGBB."""
 type Brand {
   dark: String!
@@ -71,9 +79,16 @@ scalar Date
 """An instant, ISO 8601 with an offset."""
 scalar DateTime
 
+type Hotlines {
+  assistance: String
+  legal: String
+}
+
 type Insurer {
+  analytics: Analytics
   brand: Brand!
   country: String!
+  hotlines: Hotlines!
 
   """The insurer and its people are invented."""
   isDemo: Boolean!

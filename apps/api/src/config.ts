@@ -4,6 +4,7 @@ import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import { helpSettings } from './features/insurer/help-settings.ts';
 import { Mistake } from './mistake.ts';
 
 extend([a11y]);
@@ -26,6 +27,7 @@ const insurerSchema = z.strictObject({
   /** The return address on letters, in one line. */
   address: z.string().trim().optional(),
   servicePhone: z.e164('must look like +49221123456').optional(),
+  ...helpSettings,
   timeZone: z
     .string()
     .refine((zone) => IANAZone.isValidZone(zone), 'must be a zone such as Europe/Berlin')

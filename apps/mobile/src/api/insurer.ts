@@ -13,6 +13,14 @@ const InsurerQuery = graphql(`
       country
       isDemo
       smsAvailable
+      hotlines {
+        assistance
+        legal
+      }
+      analytics {
+        url
+        token
+      }
       brand {
         light
         dark
@@ -33,6 +41,8 @@ const useInsurerStore = create(
 
 /** Null until the API has answered once on this device. */
 export const useInsurer = () => useInsurerStore(({ insurer }) => insurer);
+
+export const knownInsurer = () => useInsurerStore.getState().insurer;
 
 export async function refreshInsurer() {
   const answer = await request(publicClient, InsurerQuery, {}).catch(() => null);

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, PropsWithChildren } from 'react';
+import { trackScreens } from '../analytics';
 import { useInsurer } from '../api/insurer';
 import { hideSplash } from '../device/splash';
 import type { Routes } from '../routes';
@@ -51,6 +52,7 @@ export function Navigation({ screens, initialState, children }: Props) {
       {children}
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
+        screenListeners={trackScreens}
         screenLayout={({ children: screen, route }) => (
           // A screen whose parameters change starts afresh.
           <ErrorBoundary key={route.name === 'Tabs' ? '' : JSON.stringify(route.params)}>

@@ -7,6 +7,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import User from 'lucide-react-native/icons/user';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { trackScreens } from '../analytics';
 import { useSync } from '../api/sync';
 import { ClaimsScreen } from '../features/claims/ClaimsScreen';
 import { ContractsScreen } from '../features/contracts/ContractsScreen';
@@ -38,6 +39,7 @@ export function Tabs() {
 
   return (
     <Tab.Navigator
+      screenListeners={trackScreens}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

@@ -7,10 +7,24 @@ export function defineInsurer(builder: Builder) {
     fields: (t) => ({ light: t.exposeString('light'), dark: t.exposeString('dark') }),
   });
 
+  const Hotlines = builder.objectRef<Insurer['hotlines']>('Hotlines').implement({
+    fields: (t) => ({
+      assistance: t.exposeString('assistance', { nullable: true }),
+      legal: t.exposeString('legal', { nullable: true }),
+    }),
+  });
+
+  const Analytics = builder.objectRef<NonNullable<Insurer['analytics']>>('Analytics').implement({
+    description: 'The Mixpanel project to which the app reports, once the customer has agreed.',
+    fields: (t) => ({ url: t.exposeString('url'), token: t.exposeString('token') }),
+  });
+
   const InsurerType = builder.objectRef<Insurer>('Insurer').implement({
     fields: (t) => ({
       name: t.exposeString('name'),
       servicePhone: t.exposeString('servicePhone', { nullable: true }),
+      hotlines: t.expose('hotlines', { type: Hotlines }),
+      analytics: t.expose('analytics', { type: Analytics, nullable: true }),
       timeZone: t.exposeString('timeZone'),
       country: t.exposeString('country'),
       brand: t.expose('brand', { type: Brand }),

@@ -13,6 +13,7 @@ import { Text } from '../../ui/Text';
 import { ContractRow } from '../contracts';
 import { AgencyCard } from './AgencyCard';
 import { useHomeTexts } from './texts';
+import { Tiles } from './Tiles';
 
 const contractsShown = 3;
 
@@ -76,6 +77,7 @@ export function HomeScreen() {
           {(customer) => (
             <>
               <UnreadLink count={customer.unreadMessages} />
+              <Tiles />
               <AgencyCard agency={customer.agency} />
               <FirstContracts contracts={customer.contracts} />
             </>

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+const hotline = z.e164('must look like +49221123456').optional();
+
+const origin = z
+  .url({ protocol: /^https?$/, error: 'must look like https://service.example.com' })
+  .transform((url) => new URL(url))
+  .refine(({ href, origin }) => href === `${origin}/`, 'must be an address without a path')
+  .transform(({ origin }) => origin);
+
+export const helpSettings = {
+  hotlines: z.strictObject({ assistance: hotline, legal: hotline }).prefault({}),
+  /** Where the service is reached from outside. A service card's QR code leads there. */
+  publicUrl: origin.optional(),
+  analytics: z
+    .strictObject({
+      url: origin.prefault('https://api-eu.mixpanel.com'),
+      token: z.string().trim().min(1),
+    })
+    .optional(),
+};

@@ -1,0 +1,34 @@
+import { knownInsurer } from '../api/insurer';
+import { useConnection } from '../api/transport';
+import { randomUUID } from '../device/random';
+import type { EventCall, ScreenName } from './events';
+
+const hasConsent = () => false;
+
+/** Ties a funnel's steps together. It is never stored, so no two launches can be linked. */
+let visit: string | undefined;
+
+/** Fire and forget: nothing is queued or sent again, and a failure is nobody's concern. */
+export function track(...[event, properties]: EventCall) {
+  const project = knownInsurer()?.analytics;
+  if (!project || !hasConsent() || !useConnection.getState().online) return;
+  visit ??= randomUUID();
+  const common = { token: project.token, distinct_id: visit, $insert_id: randomUUID() };
+  // Not through the API's transport, which would take a failure for being offline.
+  fetch(`${project.url}/track?ip=0`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    credentials: 'omit',
+    body: JSON.stringify([{ event, properties: { ...properties, ...common } }]),
+  }).catch(() => undefined);
+}
+
+/** `Tabs` only holds screens. Opening one of the others gives away what the customer has insured. */
+const unreported = /^(Tabs|ServiceCard|Legal)/;
+
+/** A navigator's `screenListeners`. Only the route's name is taken: its parameters hold ids. */
+export const trackScreens = ({ route }: { route: { name: string } }) => ({
+  focus() {
+    if (!unreported.test(route.name)) track('screen_viewed', { screen: route.name as ScreenName });
+  },
+});

@@ -1,0 +1,66 @@
+import { radii, space } from '@insurance/tokens';
+import { useNavigation } from '@react-navigation/native';
+import { Pressable } from 'react-native';
+import { scaled } from '../../device/font-scale';
+import type { Routes } from '../../routes';
+import { Icon, type Glyph } from '../../ui/Icon';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { makeStyles } from '../../ui/theme';
+import { useHomeTexts } from './texts';
+
+type PlainRoute = {
+  [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never;
+}[keyof Routes];
+
+interface Tile {
+  to: PlainRoute;
+  glyph: Glyph;
+  label: Parameters<ReturnType<typeof useHomeTexts>>[0];
+}
+
+const tiles: Tile[] = [
+  // What is needed away from home
+
+  // New cover
+
+  // Documents
+
+  // Money
+];
+
+export function Tiles() {
+  const t = useHomeTexts();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Row wrap gap="m" style={styles.grid}>
+      {tiles.map(({ to, glyph, label }) => (
+        <Pressable
+          key={to}
+          role="button"
+          onPress={() => navigation.navigate(to as never)}
+          style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
+        >
+          <Icon glyph={glyph} colour="brand" size={26} />
+          <Text strong>{t(label)}</Text>
+        </Pressable>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  grid: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    // Two across on a phone, three in a wide window, and one under large text.
+    flexBasis: scaled(152),
+    gap: space.s,
+    padding: space.l,
+    borderRadius: radii.card,
+    backgroundColor: palette.surface,
+  },
+  pressed: { backgroundColor: palette.pressed },
+}));

@@ -1,0 +1,10 @@
+/** Police, fire brigade and ambulance throughout Europe. */
+export const emergencyNumber = '112';
+
+export interface Hotlines {
+  assistance?: string | null;
+  legal?: string | null;
+}
+
+/** From the range that the Bundesnetzagentur keeps free for films. */
+export const demoHotlines = { assistance: '+492214710111', legal: '+492214710222' };
