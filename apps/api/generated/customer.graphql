@@ -45,6 +45,12 @@ enum CodeChannel {
 type Contract {
   """With the interval SINGLE, the one premium."""
   annualPremiumCents: Int!
+
+  """Set for cover that was bought in the app."""
+  coverProduct: CoverProduct
+
+  """Cover that was bought on its first day begins at the order."""
+  coverStartsAt: DateTime
   coverage: [CoverageLine!]!
   endDate: Date
   id: ID!
@@ -54,8 +60,15 @@ type Contract {
   number: String!
   premiumIncludesTax: Boolean!
   product: String
+
+  """The contract of the year before."""
+  renewsId: ID
   startDate: Date!
   status: ContractStatus!
+
+  """The last day of the withdrawal period, where there is one."""
+  withdrawableUntil: Date
+  withdrawnAt: DateTime
 }
 
 enum ContractKind {
@@ -74,6 +87,12 @@ enum ContractStatus {
   ACTIVE
   ENDED
   PENDING
+}
+
+enum CoverProduct {
+  MOPED
+  RENTAL_CAR
+  TRAVEL
 }
 
 type CoverageLine {

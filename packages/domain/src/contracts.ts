@@ -1,4 +1,4 @@
-import type { Day } from './calendar.ts';
+import { dayAt, type Day } from './calendar.ts';
 
 export const contractKinds = [
   'MOTOR',
@@ -50,4 +50,28 @@ export function statusOn(
   contract: { status: ContractStatus; endDate: Day | null },
 ): ContractStatus {
   return contract.endDate !== null && contract.endDate < today ? 'ENDED' : contract.status;
+}
+
+/** What can be bought in the app. Each makes a contract of the kind SHORT_TERM. */
+export const coverProducts = ['TRAVEL', 'RENTAL_CAR', 'MOPED'] as const;
+export type CoverProduct = (typeof coverProducts)[number];
+
+/** A moped policy counts as motor cover. */
+export const isMotorCover = (contract: { kind: ContractKind; coverProduct: CoverProduct | null }) =>
+  contract.kind === 'MOTOR' || contract.coverProduct === 'MOPED';
+
+interface CoverPeriod {
+  startDate: Day;
+  endDate: Day | null;
+  /** Known for cover that was bought in the app: bought on its first day, it begins at the order. */
+  coverStartsAt: Date | string | null;
+  withdrawnAt: Date | string | null;
+}
+
+/** Whether an instant lies within a contract's cover. A withdrawn contract never had any. */
+export function coversInstant(contract: CoverPeriod, instant: Date, timeZone: string) {
+  const { startDate, endDate, coverStartsAt, withdrawnAt } = contract;
+  if (withdrawnAt || (coverStartsAt && instant < new Date(coverStartsAt))) return false;
+  const day = dayAt(instant, timeZone);
+  return startDate <= day && (endDate === null || day <= endDate);
 }

@@ -4,6 +4,7 @@ import type {
   ContractKind,
   ContractStatus,
   CoverageLine,
+  CoverProduct,
   PaymentInterval,
 } from '@insurance/domain/contracts';
 import type { Sender } from '@insurance/domain/inbox-rules';
@@ -66,6 +67,11 @@ export interface Tables {
     payment_interval: PaymentInterval;
     insured_object: string | null;
     coverage: Json<CoverageLine[]>;
+    cover_product: CoverProduct | null;
+    cover_starts_at: Date | null;
+    withdrawable_until: Day | null;
+    withdrawn_at: Date | null;
+    renews_id: string | null;
   };
   accounts: {
     customer_id: string;

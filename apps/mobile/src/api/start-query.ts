@@ -44,6 +44,11 @@ export const StartQuery = graphql(`
         premiumIncludesTax
         interval
         insuredObject
+        coverProduct
+        coverStartsAt
+        withdrawableUntil
+        withdrawnAt
+        renewsId
         coverage {
           name
           limitCents

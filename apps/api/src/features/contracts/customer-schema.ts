@@ -2,4 +2,4 @@ import { forAnyCaller } from '../../graphql/builder.ts';
 import { builder } from '../../graphql/customer-builder.ts';
 import { defineContracts } from './types.ts';
 
-defineContracts(forAnyCaller(builder));
+export const { Contract, CoverProduct } = defineContracts(forAnyCaller(builder));

@@ -1,6 +1,8 @@
-import { defineRead, type Slots } from '../../db/reads.ts';
+import type { QueryCreator } from 'kysely';
+import { defineRead, type RowOf, type Slots } from '../../db/reads.ts';
+import type { Tables } from '../../db/tables.ts';
 
-export const contractsOfCustomer = defineRead((db, { customerId }: Slots<{ customerId: string }>) =>
+const contracts = (db: QueryCreator<Tables>, { customerId }: Slots<{ customerId: string }>) =>
   db
     .selectFrom('contracts')
     .select([
@@ -16,8 +18,20 @@ export const contractsOfCustomer = defineRead((db, { customerId }: Slots<{ custo
       'payment_interval as interval',
       'insured_object as insuredObject',
       'coverage',
+      'cover_product as coverProduct',
+      'cover_starts_at as coverStartsAt',
+      'withdrawable_until as withdrawableUntil',
+      'withdrawn_at as withdrawnAt',
+      'renews_id as renewsId',
     ])
-    .where('customer_id', '=', customerId)
-    .orderBy('kind')
-    .orderBy('number'),
+    .where('customer_id', '=', customerId);
+
+export const contractsOfCustomer = defineRead((db, slots: Slots<{ customerId: string }>) =>
+  contracts(db, slots).orderBy('kind').orderBy('number'),
 );
+
+export const contractById = defineRead((db, slots: Slots<{ customerId: string; id: string }>) =>
+  contracts(db, slots).where('id', '=', slots.id),
+);
+
+export type ContractRow = RowOf<typeof contractById>;

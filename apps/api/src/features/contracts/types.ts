@@ -1,19 +1,20 @@
 import {
   contractKinds,
   contractStatuses,
+  coverProducts,
   paymentIntervals,
   statusOn,
   type CoverageLine,
 } from '@insurance/domain/contracts';
-import type { RowOf } from '../../db/reads.ts';
 import type { Builder } from '../../graphql/builder.ts';
 import { today } from '../../services.ts';
-import { contractsOfCustomer } from './queries.ts';
+import { contractsOfCustomer, type ContractRow } from './queries.ts';
 
 export function defineContracts(builder: Builder) {
   const Kind = builder.enumType('ContractKind', { values: contractKinds });
   const Status = builder.enumType('ContractStatus', { values: contractStatuses });
   const Interval = builder.enumType('PaymentInterval', { values: paymentIntervals });
+  const Product = builder.enumType('CoverProduct', { values: coverProducts });
 
   const Line = builder.objectRef<CoverageLine>('CoverageLine').implement({
     fields: (t) => ({
@@ -26,13 +27,16 @@ export function defineContracts(builder: Builder) {
     }),
   });
 
-  const Contract = builder.objectRef<RowOf<typeof contractsOfCustomer>>('Contract').implement({
+  const Contract = builder.objectRef<ContractRow>('Contract').implement({
     fields: (t) => ({
       id: t.exposeID('id'),
       number: t.exposeString('number'),
       product: t.exposeString('product', { nullable: true }),
       kind: t.expose('kind', { type: Kind }),
-      status: t.expose('status', { type: Status }),
+      status: t.field({
+        type: Status,
+        resolve: (contract, _args, { services }) => statusOn(today(services), contract),
+      }),
       startDate: t.expose('startDate', { type: 'Date' }),
       endDate: t.expose('endDate', { type: 'Date', nullable: true }),
       annualPremiumCents: t.exposeInt('annualPremiumCents', {
@@ -42,6 +46,26 @@ export function defineContracts(builder: Builder) {
       interval: t.expose('interval', { type: Interval }),
       insuredObject: t.exposeString('insuredObject', { nullable: true }),
       coverage: t.expose('coverage', { type: [Line] }),
+      coverProduct: t.expose('coverProduct', {
+        type: Product,
+        nullable: true,
+        description: 'Set for cover that was bought in the app.',
+      }),
+      coverStartsAt: t.expose('coverStartsAt', {
+        type: 'DateTime',
+        nullable: true,
+        description: 'Cover that was bought on its first day begins at the order.',
+      }),
+      withdrawableUntil: t.expose('withdrawableUntil', {
+        type: 'Date',
+        nullable: true,
+        description: 'The last day of the withdrawal period, where there is one.',
+      }),
+      withdrawnAt: t.expose('withdrawnAt', { type: 'DateTime', nullable: true }),
+      renewsId: t.exposeID('renewsId', {
+        nullable: true,
+        description: 'The contract of the year before.',
+      }),
     }),
   });
 
@@ -51,10 +75,11 @@ export function defineContracts(builder: Builder) {
       async resolve(customer, _args, { read, services }) {
         const contracts = await read.all(contractsOfCustomer, customer);
         const day = today(services);
-        return contracts
-          .map((contract) => ({ ...contract, status: statusOn(day, contract) }))
-          .sort((a, b) => contractStatuses.indexOf(a.status) - contractStatuses.indexOf(b.status));
+        const rank = (contract: ContractRow) => contractStatuses.indexOf(statusOn(day, contract));
+        return contracts.toSorted((a, b) => rank(a) - rank(b));
       },
     }),
   );
+
+  return { Contract, CoverProduct: Product };
 }
