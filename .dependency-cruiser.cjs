@@ -38,7 +38,7 @@ module.exports = {
     },
     {
       name: 'shared-code-imports-no-feature',
-      from: { path: '^apps/[^/]+/src/(ui|device|api|session|outbox)/', pathNot: tests },
+      from: { path: '^apps/[^/]+/src/(ui|device|api|session|storage|outbox)/', pathNot: tests },
       to: { path: '^apps/[^/]+/src/features/', reachable: true },
     },
     {

@@ -4,6 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../src/app/App';
 import { useSession } from '../src/session/session';
+import { wipeVault } from '../src/storage/vault';
+import { disk } from './fakes/file-system';
 import { pushService } from './fakes/notifications';
 import { keychain } from './fakes/secure-store';
 
@@ -19,7 +21,9 @@ export function usePhone() {
     keychain.values.clear();
     keychain.locked = false;
     pushService.status = 'undetermined';
+    await wipeVault();
     await AsyncStorage.clear();
+    disk.reset();
   });
   return demo;
 }

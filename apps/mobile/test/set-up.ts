@@ -3,7 +3,8 @@ import { configure } from '@testing-library/react-native';
 
 jest.mock('expo-secure-store', () => require('./fakes/secure-store'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => require('./fakes/crypto'));
+jest.mock('expo-file-system', () => require('./fakes/file-system'));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -15,9 +16,7 @@ jest.mock(
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/async-storage'));
 
 // Nothing is laid out here, so the list is told the sizes that it would measure.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -12,6 +12,7 @@ import { StatusBar } from '../device/status-bar';
 import { PushBanner } from '../features/notifications/PushBanner';
 import { useLanguage } from '../language/language';
 import { restoreSession, useSession } from '../session/session';
+import { VaultContext } from '../storage/use-vault';
 import { FailedState } from '../ui/states';
 import { PaletteContext } from '../ui/theme';
 import { Navigation } from './Navigation';
@@ -56,11 +57,13 @@ function Screens() {
       // Keyed, so that nothing of one customer is left on screen for the next.
       return (
         <ClientProvider key={session.customerId} value={session.client}>
-          <SyncProvider>
-            <Navigation screens={signedInScreens}>
-              <PushBanner />
-            </Navigation>
-          </SyncProvider>
+          <VaultContext value={session.vault}>
+            <SyncProvider>
+              <Navigation screens={signedInScreens}>
+                <PushBanner />
+              </Navigation>
+            </SyncProvider>
+          </VaultContext>
         </ClientProvider>
       );
   }

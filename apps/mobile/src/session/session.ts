@@ -3,7 +3,9 @@ import { create } from 'zustand';
 import { createCustomerClient, publicClient, request } from '../api/client';
 import { graphql } from '../api/graphql';
 import { documentViewer } from '../device/document-viewer';
+import { attempt } from '../device/result';
 import { secrets } from '../device/secrets';
+import { openVault, wipeCache, wipeVault, type Vault } from '../storage/vault';
 import { createCredentials } from './credentials';
 import { forgetSignIn, readSignIn, storeSignIn, type StoredSignIn } from './stored-sign-in';
 
@@ -12,17 +14,34 @@ type Session =
   /** Secure storage did not answer, which is not the same as being signed out. */
   | { status: 'unreadable' }
   | { status: 'signedOut'; expired: boolean }
-  | { status: 'signedIn'; customerId: string; client: Client; close: () => StoredSignIn };
+  | {
+      status: 'signedIn';
+      customerId: string;
+      client: Client;
+      vault: Vault;
+      close: () => StoredSignIn;
+    };
 
 export const useSession = create<Session>(() => ({ status: 'starting' }));
 const become = (session: Session) => useSession.setState(session, true);
 
-function open(stored: StoredSignIn, accessToken?: string) {
+async function vaultOf({ customerId, ownDevice }: StoredSignIn) {
+  const session = useSession.getState();
+  if (session.status === 'signedIn' && session.customerId === customerId) return session.vault;
+  const opened = await attempt(() => openVault(customerId, { lasting: ownDevice }));
+  if (opened.status === 'ok') return opened.value;
+  // A phone's keychain opens again, but a browser may refuse its storage for good.
+  return secrets.mayBeShared ? openVault(customerId, { lasting: false }) : undefined;
+}
+
+async function open(stored: StoredSignIn, accessToken?: string) {
+  const vault = await vaultOf(stored);
+  if (!vault) return become({ status: 'unreadable' });
   const { authorise, close } = createCredentials(stored, accessToken, () => {
     void leave({ expired: true });
   });
   const client = createCustomerClient(authorise);
-  become({ status: 'signedIn', customerId: stored.customerId, client, close });
+  become({ status: 'signedIn', customerId: stored.customerId, client, vault, close });
 }
 
 async function leave({ expired }: { expired: boolean }) {
@@ -30,6 +49,7 @@ async function leave({ expired }: { expired: boolean }) {
   if (session.status !== 'signedIn') return;
   const stored = session.close();
   if (!expired) await storeSignIn('ending', stored);
+  await (expired ? wipeCache() : wipeVault());
   await Promise.all([forgetSignIn('sign-in'), documentViewer.removeCopies()]);
   become({ status: 'signedOut', expired });
 }
@@ -63,7 +83,7 @@ export async function signOut() {
 export async function restoreSession() {
   const stored = await readSignIn('sign-in');
   if (stored.status !== 'ok') become({ status: 'unreadable' });
-  else if (stored.value) open(stored.value);
+  else if (stored.value) await open(stored.value);
   else become({ status: 'signedOut', expired: false });
 }
 
@@ -87,7 +107,7 @@ export async function startSession<Problem>(
     const ownDevice = !secrets.mayBeShared || rememberDevice === true;
     const stored = { customerId, refreshToken, ownDevice };
     await storeSignIn('sign-in', stored);
-    open(stored, accessToken);
+    await open(stored, accessToken);
   }
   return problems;
 }
