@@ -1,4 +1,6 @@
 import type { Readable } from 'node:stream';
+import type { CodePurpose } from '@insurance/domain/access-rules';
+import type { Language } from '@insurance/domain/formats';
 import type { PushPayload, PushPlatform } from '@insurance/domain/push';
 
 export type Clock = () => Date;
@@ -11,15 +13,24 @@ export interface PostalAddress {
   country: string;
 }
 
-export type CodeDelivery = { id: string; code: string; expiresAt: Date } & (
+export type Destination =
   | { channel: 'SMS'; mobile: string }
-  | { channel: 'POST'; recipient: PostalAddress; customerNumber: string }
-);
+  | { channel: 'EMAIL'; email: string }
+  | { channel: 'POST'; recipient: PostalAddress; customerNumber: string };
+
+type Addressed = { id: string; customerId: string } & Destination;
+
+export type CodeDelivery = Addressed & { purpose: CodePurpose; code: string; expiresAt: Date };
+
+/** Tells a customer of something that was done with their account. */
+export type Notice = Addressed & Record<'subject' | 'text', Record<Language, string>>;
 
 export interface CodeSender {
   smsAvailable(): boolean;
+  emailAvailable(): boolean;
   /** May be called again for the same `id`, with a code that replaces the first. */
   send(delivery: CodeDelivery): Promise<void>;
+  notify(notice: Notice): Promise<void>;
 }
 
 export interface PushDevice {

@@ -3,13 +3,13 @@ import type { Insurer } from './config.ts';
 import { createDatabase } from './db/database.ts';
 import { openJobQueue, type Job } from './db/jobs.ts';
 import { createLimits } from './db/limits.ts';
-import { sendActivationCode } from './features/access/index.ts';
+import { sendCode } from './features/access/index.ts';
 import { sendPush } from './features/notifications/index.ts';
 import type { Installation } from './installation/open.ts';
 import type { Clock } from './ports.ts';
 import type { Adapters, Services } from './services.ts';
 
-const allJobs: Job<Services, object>[] = [sendActivationCode, sendPush];
+const allJobs: Job<Services, object>[] = [sendCode, sendPush];
 
 export type AdapterFactory = (base: Omit<Services, keyof Adapters>) => Adapters;
 

@@ -37,7 +37,9 @@ export function useApi({ adapters = {} } = {}) {
     services: undefined,
     /** What the code sender was given, oldest first. */
     sentCodes: [],
+    sentNotices: [],
     smsAvailable: true,
+    emailAvailable: true,
 
     anonymous: undefined,
     customer: (login, password) => signInCustomer(api.url, login, password),
@@ -78,6 +80,8 @@ export function useApi({ adapters = {} } = {}) {
         pushSender: storedPushSender(database),
         codeSender: {
           smsAvailable: () => api.smsAvailable,
+          emailAvailable: () => api.emailAvailable,
+          notify: async (notice) => void api.sentNotices.push(notice),
           send: async (delivery) => void api.sentCodes.push(delivery),
         },
         ...adapters,

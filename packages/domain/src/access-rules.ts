@@ -5,11 +5,16 @@ const day = 24 * hour;
 export const codeChannels = ['SMS', 'POST'] as const;
 export type CodeChannel = (typeof codeChannels)[number];
 
+/** E-mail only confirms an address; it never carries a code that opens an account. */
+export type DeliveryChannel = CodeChannel | 'EMAIL';
+
+export type CodePurpose = 'ACTIVATION' | 'RESET' | 'PHONE' | 'EMAIL';
+
 export const codeRules = {
   length: 8,
   /** Without the characters that are taken for one another: 0 O, 1 I L, B 8, S 5, Z 2, U V. */
   alphabet: '23456789ACDEFGHJKMNPQRTWXY',
-  validSeconds: { SMS: 30 * minute, POST: 30 * day },
+  validSeconds: { SMS: 30 * minute, EMAIL: 30 * minute, POST: 30 * day },
   tries: 5,
   resendAfterSeconds: minute,
 } as const;

@@ -1,13 +1,23 @@
-import type { CodeSender } from '../ports.ts';
+import type { CodeSender, Destination } from '../ports.ts';
 
-/** The demo's stand-in for SMS and post. */
+function addressed(to: Destination) {
+  if (to.channel === 'SMS') return `SMS to ${to.mobile}`;
+  return to.channel === 'EMAIL' ? `E-mail to ${to.email}` : `Letter to ${to.recipient.name}`;
+}
+
+/** The demo's stand-in for SMS, e-mail and post. */
 export function consoleCodeSender(print: (line: string) => void): CodeSender {
   return {
     smsAvailable: () => true,
+    emailAvailable: () => true,
     send(delivery) {
-      const to = delivery.channel === 'SMS' ? delivery.mobile : delivery.recipient.name;
-      print(`${delivery.channel === 'SMS' ? 'SMS' : 'Letter'} to ${to}`);
+      print(addressed(delivery));
       print(`Your code: ${delivery.code}`);
+      return Promise.resolve();
+    },
+    notify(notice) {
+      print(addressed(notice));
+      print(notice.text.en);
       return Promise.resolve();
     },
   };

@@ -12,6 +12,23 @@ export function letterCodeSender(
   const { insurer } = services;
   return {
     smsAvailable: () => false,
+    emailAvailable: () => false,
+    async notify(notice) {
+      if (notice.channel !== 'POST') throw new Error(`No ${notice.channel} gateway is set`);
+      const { id, recipient, subject, text } = notice;
+      const pdf = await renderLetter(insurer, {
+        recipient,
+        date: formats.de.day(today(services)),
+        subject: subject.de,
+        blocks: [
+          { paragraph: `Guten Tag ${recipient.name}.` },
+          { paragraph: text.de },
+          { heading: 'In English' },
+          { paragraph: text.en },
+        ],
+      });
+      await printFolder.put(`${id}.pdf`, pdf);
+    },
     async send(delivery) {
       if (delivery.channel !== 'POST') throw new Error('No SMS gateway is set');
       const { id, code, recipient, customerNumber, expiresAt } = delivery;
@@ -20,7 +37,8 @@ export function letterCodeSender(
       const pdf = await renderLetter(insurer, {
         recipient,
         date: formats.de.day(today(services)),
-        subject: 'Ihr Aktivierungscode',
+        subject:
+          delivery.purpose === 'RESET' ? 'Ihr Code für ein neues Passwort' : 'Ihr Aktivierungscode',
         blocks: [
           { paragraph: `Guten Tag ${recipient.name},` },
           {

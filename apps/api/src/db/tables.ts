@@ -1,4 +1,3 @@
-import type { CodeChannel } from '@insurance/domain/access-rules';
 import type { Day } from '@insurance/domain/calendar';
 import type {
   ContractKind,
@@ -12,6 +11,8 @@ import type { OpeningPeriod } from '@insurance/domain/opening-hours';
 import type { PushPayload, PushPlatform } from '@insurance/domain/push';
 import type { WorkKind, WorkState } from '@insurance/domain/work-items';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
+import type { AccessTables } from '../features/access/tables.ts';
+import type { ProfileTables } from '../features/profile/tables.ts';
 
 /** Written as JSON text, because the driver would turn an array into a PostgreSQL array. */
 type Json<Value> = ColumnType<Value, string | undefined, string>;
@@ -21,7 +22,7 @@ interface CustomerRow {
   id: Generated<string>;
 }
 
-export interface Tables {
+export interface Tables extends AccessTables, ProfileTables {
   installation: {
     kind: 'demo' | 'live';
     seeded: Generated<boolean>;
@@ -72,29 +73,6 @@ export interface Tables {
     withdrawable_until: Day | null;
     withdrawn_at: Date | null;
     renews_id: string | null;
-  };
-  accounts: {
-    customer_id: string;
-    password_hash: string;
-    activated_at: Date;
-    login_email: string | null;
-    unconfirmed_email: string | null;
-    unconfirmed_phone: string | null;
-  };
-  activation_codes: CustomerRow & {
-    channel: CodeChannel;
-    code_hash: string | null;
-    expires_at: Date;
-    tries: Generated<number>;
-    typed_email: string | null;
-    typed_phone: string | null;
-  };
-  sign_ins: CustomerRow & {
-    own_device: boolean;
-    generation: Generated<number>;
-    created_at: Date;
-    refreshed_at: Date;
-    expires_at: Date;
   };
   staff: {
     id: Generated<string>;

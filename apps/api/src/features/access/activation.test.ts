@@ -27,7 +27,7 @@ async function codeBy(channel, input = {}) {
 }
 
 beforeEach(async () => {
-  await api.sql(`delete from activation_codes;
+  await api.sql(`delete from codes;
     delete from accounts where customer_id = (select id from customers where number = '10000003');
     update customers set phone = '+4915112345678' where number = '10000003'`);
   api.sentCodes.length = 0;
@@ -116,7 +116,7 @@ describe('a code', () => {
   test('is stored nowhere in readable form', async () => {
     const code = await codeBy('POST');
     expect(code).toMatch(/^[2-9A-Y]{8}$/);
-    const stored = await api.sql(`select to_jsonb(c) from activation_codes c
+    const stored = await api.sql(`select to_jsonb(c) from codes c
       union all select to_jsonb(j) from pgboss.job j`);
     expect(stored.length).toBeGreaterThan(1);
     expect(JSON.stringify(stored)).not.toContain(code);

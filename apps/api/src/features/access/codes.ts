@@ -1,19 +1,11 @@
-import { randomInt } from 'node:crypto';
-import { codeRules } from '@insurance/domain/access-rules';
+import { randomInt, randomUUID } from 'node:crypto';
+import { codeRules, type CodePurpose, type DeliveryChannel } from '@insurance/domain/access-rules';
+import { sql } from 'kysely';
+import type { Transaction } from '../../db/database.ts';
 import type { Job } from '../../db/jobs.ts';
-import type { Limit } from '../../db/limits.ts';
 import { keyedHash, type Keys } from '../../installation/keys.ts';
-import type { Services } from '../../services.ts';
-
-/**
- * Counts wrong entries for a customer number, known or not, so that the answers are the same for
- * both. What really voids a code is its own `tries`.
- */
-export const wrongCodeEntries: Limit = {
-  name: 'code-entries',
-  count: codeRules.tries,
-  seconds: codeRules.validSeconds.POST,
-};
+import type { Destination } from '../../ports.ts';
+import { secondsAfter, type Services } from '../../services.ts';
 
 export const hashCode = (keys: Keys, customerId: string, code: string) =>
   keyedHash(keys, 'activation', customerId, code);
@@ -23,31 +15,66 @@ function newCode() {
   return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
 }
 
+interface CodeOrder {
+  customerId: string;
+  purpose: CodePurpose;
+  channel: DeliveryChannel;
+  /** Where a PHONE or EMAIL code goes. With an activation code it is only kept for later. */
+  typed?: { email?: string | null; phone?: string | null };
+}
+
+/**
+ * Has a code sent once the transaction commits, and gives its id. It replaces the earlier codes
+ * of its purpose, except letters. For a customer who does not exist it runs the same statements
+ * and sends nothing.
+ */
+export async function orderCode(tx: Transaction, order: CodeOrder) {
+  const { customerId, purpose, channel, typed } = order;
+  const id = randomUUID();
+  if (channel !== 'POST') {
+    await tx.db
+      .deleteFrom('codes')
+      .where('customer_id', '=', customerId)
+      .where('purpose', '=', purpose)
+      .where('channel', '<>', 'POST')
+      .execute();
+  }
+  const expiresAt = secondsAfter(tx.now, codeRules.validSeconds[channel]);
+  await sql`
+    insert into codes (customer_id, id, purpose, channel, expires_at, typed_email, typed_phone)
+    select id, ${id}, ${purpose}, ${channel}, ${expiresAt},
+      ${typed?.email ?? null}, ${typed?.phone ?? null}
+    from customers where id = ${customerId}`.execute(tx.db);
+  tx.enqueue(sendCode, { customerId, id });
+  return id;
+}
+
 /** Makes the code up only now, so that it is never stored readably, not even in the job. */
-export const sendActivationCode: Job<Services, { customerId: string; id: string }> = {
-  name: 'send-activation-code',
+export const sendCode: Job<Services, { customerId: string; id: string }> = {
+  name: 'send-code',
   retries: 4,
   async run({ database, keys, codeSender }, { customerId, id }) {
     const code = newCode();
-    const request = await database.transaction({ role: 'jobs' }, ({ db }) =>
+    const order = await database.transaction({ role: 'jobs' }, ({ db }) =>
       db
-        .updateTable('activation_codes as code')
+        .updateTable('codes')
         .from('customers')
         .set({ code_hash: hashCode(keys, customerId, code) })
-        .whereRef('customers.id', '=', 'code.customer_id')
-        .where('code.customer_id', '=', customerId)
-        .where('code.id', '=', id)
-        .returning(['channel', 'expires_at as expiresAt', 'number as customerNumber', 'phone'])
-        .returning(['name', 'street', 'postcode', 'city', 'country'])
+        .whereRef('customers.id', '=', 'codes.customer_id')
+        .where('codes.customer_id', '=', customerId)
+        .where('codes.id', '=', id)
+        .returning(['purpose', 'channel', 'expires_at as expiresAt', 'typed_email', 'typed_phone'])
+        .returning(['number', 'phone', 'name', 'street', 'postcode', 'city', 'country'])
         .executeTakeFirst(),
     );
-    if (!request) return;
+    if (!order) return;
 
-    const { channel, expiresAt, customerNumber, phone, ...recipient } = request;
-    await codeSender.send(
-      channel === 'SMS' && phone
-        ? { id, code, expiresAt, channel, mobile: phone }
-        : { id, code, expiresAt, channel: 'POST', recipient, customerNumber },
-    );
+    const { purpose, channel, expiresAt, name, street, postcode, city, country } = order;
+    const mobile = purpose === 'PHONE' ? order.typed_phone : order.phone;
+    const recipient = { name, street, postcode, city, country };
+    let to: Destination = { channel: 'POST', recipient, customerNumber: order.number };
+    if (channel === 'SMS' && mobile) to = { channel, mobile };
+    if (channel === 'EMAIL' && order.typed_email) to = { channel, email: order.typed_email };
+    await codeSender.send({ id, customerId, purpose, code, expiresAt, ...to });
   },
 };

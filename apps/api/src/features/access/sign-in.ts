@@ -15,6 +15,8 @@ export async function signIn(services: Services, input: unknown, client: Client)
         .innerJoin('customers', 'customers.id', 'accounts.customer_id')
         .select(['id as customerId', 'number', 'password_hash as passwordHash'])
         .where(form.login.includes('@') ? 'login_email' : 'number', '=', form.login)
+        .where('password_hash', 'is not', null)
+        .$narrowType<{ passwordHash: string }>()
         .executeTakeFirst(),
     );
     const lockKey = `customer ${account?.number ?? form.login}`;

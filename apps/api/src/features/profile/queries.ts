@@ -16,3 +16,7 @@ export const agencyOfCustomer = defineRead((db, { customerId }: Slots<{ customer
     .select(['agency.street', 'agency.postcode', 'agency.city'])
     .where('customers.id', '=', customerId),
 );
+
+export const bankAccountOf = defineRead((db, { customerId }: Slots<{ customerId: string }>) =>
+  db.selectFrom('bank_accounts').select(['holder', 'iban']).where('customer_id', '=', customerId),
+);

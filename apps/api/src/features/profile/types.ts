@@ -1,7 +1,7 @@
 import type { RowOf } from '../../db/reads.ts';
 import type { Builder } from '../../graphql/builder.ts';
 import type { Context } from '../../graphql/context.ts';
-import { profile } from './queries.ts';
+import { bankAccountOf, profile } from './queries.ts';
 
 interface AddressParts {
   street: string | null;
@@ -27,6 +27,10 @@ export function defineProfile(builder: Builder) {
     }),
   });
 
+  const BankAccount = builder.objectRef<RowOf<typeof bankAccountOf>>('BankAccount').implement({
+    fields: (t) => ({ holder: t.exposeString('holder'), iban: t.exposeString('iban') }),
+  });
+
   builder.objectFields('Customer', (t) => ({
     id: t.exposeID('customerId'),
     customerNumber: t.string({ resolve: fromProfile('number') }),
@@ -37,6 +41,12 @@ export function defineProfile(builder: Builder) {
     address: t.field({
       type: Address,
       resolve: (customer, _args, { read }) => read.one(profile, customer),
+    }),
+    bankAccount: t.field({
+      type: BankAccount,
+      nullable: true,
+      description: 'Where payouts go.',
+      resolve: (customer, _args, { read }) => read.first(bankAccountOf, customer),
     }),
   }));
 

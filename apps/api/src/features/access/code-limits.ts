@@ -1,0 +1,35 @@
+import { codeRules, type DeliveryChannel } from '@insurance/domain/access-rules';
+import type { ProblemCode } from '@insurance/domain/problems';
+import type { Limit } from '../../db/limits.ts';
+import { refusal } from '../../refusal.ts';
+import type { Services } from '../../services.ts';
+
+const hour = 3600;
+const requestsPerAddress: Limit = { name: 'code-requests', count: 30, seconds: hour };
+export const lettersPerCustomer: Limit = { name: 'letters', count: 5, seconds: 7 * 24 * hour };
+
+const messages = (name: string): [Limit, ProblemCode][] => [
+  [{ name: `${name}-pause`, count: 1, seconds: codeRules.resendAfterSeconds }, 'RESEND_TOO_SOON'],
+  [{ name, count: 10, seconds: 24 * hour }, 'TOO_MANY_REQUESTS'],
+];
+
+const limitsPerCustomer: Record<DeliveryChannel, [Limit, ProblemCode][]> = {
+  SMS: messages('sms'),
+  EMAIL: messages('email'),
+  POST: [[lettersPerCustomer, 'TOO_MANY_REQUESTS']],
+};
+
+/** Refuses a request for a code that is one too many for the customer or the client's address. */
+export async function countCodeRequest(
+  { limits }: Services,
+  request: { address: string; customer: string; channel: DeliveryChannel },
+) {
+  async function count(limit: Limit, subject: string, code: ProblemCode) {
+    const { allowed, retryAfterSeconds } = await limits.take(limit, subject);
+    if (!allowed) throw refusal(code, undefined, retryAfterSeconds);
+  }
+  await count(requestsPerAddress, request.address, 'TOO_MANY_REQUESTS');
+  for (const [limit, code] of limitsPerCustomer[request.channel]) {
+    await count(limit, request.customer, code);
+  }
+}

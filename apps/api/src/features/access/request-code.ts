@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { registerForm } from '@insurance/domain/access-forms';
+import { codeRules } from '@insurance/domain/access-rules';
+import { isMobileNumber } from '@insurance/domain/phone';
+import { compact } from '@insurance/domain/text';
+import type { Transaction } from '../../db/database.ts';
+import { parseInput } from '../../refusal.ts';
+import { secondsAfter, today, type Services } from '../../services.ts';
+import { wrongCodeEntries } from './check-code.ts';
+import { countCodeRequest, lettersPerCustomer } from './code-limits.ts';
+import { orderCode } from './codes.ts';
+
+/** Asking for an SMS again and again must not print a letter each time, nor pass their limit. */
+async function maySendLetterInstead({ db, now }: Transaction, customerId: string) {
+  const letters = await db
+    .selectFrom('codes')
+    .select(['tries', 'expires_at'])
+    .where('customer_id', '=', customerId)
+    .where('channel', '=', 'POST')
+    .where('expires_at', '>', now)
+    .execute();
+  const recentIfExpiringAfter = secondsAfter(
+    now,
+    codeRules.validSeconds.POST - lettersPerCustomer.seconds,
+  );
+  const recent = letters.filter(({ expires_at }) => expires_at > recentIfExpiringAfter);
+  return (
+    letters.every(({ tries }) => tries >= codeRules.tries) &&
+    recent.length < lettersPerCustomer.count
+  );
+}
+
+/** Stands in where the details match nobody, so that the same work is done for them. */
+const nobody = (postcode: string) => ({
+  id: randomUUID(),
+  postcode,
+  phone: '+4915100000000',
+  hasPassword: false,
+});
+
+/**
+ * Sends a code to the phone or address on file, never to one that was typed. The answer and the
+ * statements are the same whether or not the details match. Someone who has forgotten a password
+ * that they never had gets an activation code.
+ */
+export async function requestCode(
+  services: Services,
+  wanted: 'ACTIVATION' | 'RESET',
+  input: unknown,
+  address: string,
+) {
+  const { database, limits, insurer, codeSender } = services;
+  const form = parseInput(
+    registerForm({ today: today(services), country: insurer.country }),
+    input,
+  );
+  // Counted by all three details: the number alone must not be enough to use up someone's requests.
+  const details = [form.customerNumber, form.birthDate, form.postcode].join(' ');
+  await countCodeRequest(services, { address, customer: details, channel: form.channel });
+  await limits.reset(wrongCodeEntries, form.customerNumber);
+
+  await database.transaction({ role: 'access' }, async (tx) => {
+    const found = await tx.db
+      .selectFrom('customers')
+      .leftJoin('accounts', 'accounts.customer_id', 'customers.id')
+      .select(['id', 'postcode', 'phone'])
+      .select((eb) => eb('password_hash', 'is not', null).as('hasPassword'))
+      .where('number', '=', form.customerNumber)
+      .where('birth_date', '=', form.birthDate)
+      .executeTakeFirst();
+    const standIn = nobody(form.postcode);
+    const { id, postcode, phone, hasPassword } = found ?? standIn;
+    const matches =
+      compact(postcode ?? '') === form.postcode && (wanted === 'RESET' || !hasPassword);
+
+    const canText = codeSender.smsAvailable() && isMobileNumber(phone ?? standIn.phone) && phone;
+    const channel = canText ? form.channel : 'POST';
+    const mayFallBack = await maySendLetterInstead(tx, id);
+    await orderCode(tx, {
+      customerId: matches && (channel === form.channel || mayFallBack) ? id : standIn.id,
+      purpose: hasPassword ? 'RESET' : 'ACTIVATION',
+      channel,
+      typed: form,
+    });
+  });
+}

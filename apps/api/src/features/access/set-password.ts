@@ -1,0 +1,51 @@
+import { activateForm } from '@insurance/domain/access-forms';
+import { parseInput, refusal } from '../../refusal.ts';
+import type { Services } from '../../services.ts';
+import { checkPasswordCode, wrongCodeEntries } from './check-code.ts';
+import { asGuessFrom, hashPassword, liftLock } from './passwords.ts';
+import { endAllSignIns, startSignIn, type Client } from './sign-ins.ts';
+
+/** Activates an account or resets its password. Either ends all earlier sign-ins and the lock-out. */
+export async function setPasswordWithCode(
+  services: Services,
+  purpose: 'ACTIVATION' | 'RESET',
+  input: unknown,
+  client: Client,
+) {
+  const form = parseInput(activateForm, input);
+  const code = await asGuessFrom(services, client.address, () =>
+    checkPasswordCode(services, purpose, form),
+  );
+  const customerId = code.customer_id;
+  const password = { password_hash: await hashPassword(form.password) };
+  const typed = { unconfirmed_email: code.typed_email, unconfirmed_phone: code.typed_phone };
+
+  const signIn = await services.database.transaction({ role: 'access' }, async (tx) => {
+    const spent = await tx.db
+      .deleteFrom('codes')
+      .where('customer_id', '=', customerId)
+      .returning('id')
+      .execute();
+    if (!spent.some(({ id }) => id === code.id)) throw refusal('CODE_VOID', 'code');
+
+    const account = await tx.db
+      .insertInto('accounts')
+      .values({ customer_id: customerId, activated_at: tx.now, ...password, ...typed })
+      .onConflict((conflict) => {
+        const existing = conflict.column('customer_id');
+        if (purpose === 'RESET') return existing.doUpdateSet(password);
+        // A portal user has an account, but no password in it.
+        return existing
+          .doUpdateSet({ ...password, ...typed })
+          .where('accounts.password_hash', 'is', null);
+      })
+      .returning('customer_id')
+      .executeTakeFirst();
+    if (!account) throw refusal('CODE_VOID', 'code');
+    await endAllSignIns(tx, customerId);
+    return startSignIn(tx, customerId, client, form);
+  });
+  await liftLock(services, `customer ${form.customerNumber}`);
+  await services.limits.reset(wrongCodeEntries, form.customerNumber);
+  return signIn;
+}

@@ -1,0 +1,1 @@
+export { bankAccountOf } from './queries.ts';

@@ -1,0 +1,3 @@
+export interface ProfileTables {
+  bank_accounts: { customer_id: string; holder: string; iban: string; updated_at: Date };
+}
