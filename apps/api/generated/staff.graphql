@@ -98,6 +98,14 @@ type Customer {
   id: ID!
   name: String!
   phone: String
+
+  """Those in the caller's own queue, latest first."""
+  workItems(
+    after: String
+
+    """At most 100; 50 if left out."""
+    first: Int
+  ): WorkItemConnection!
 }
 
 """A calendar day, YYYY-MM-DD."""
@@ -202,6 +210,10 @@ type Problem {
 }
 
 type Query {
+  customer(id: ID!): Customer
+
+  """The first 20 with this number, or with all these words in their name."""
+  customers(search: String!): [Customer!]!
   insurer: Insurer!
   queue(
     after: String
@@ -212,6 +224,8 @@ type Query {
   ): WorkItemConnection!
   queueCount(state: WorkState!): Int!
   viewer: Viewer!
+
+  """Counts as opening the customer's file."""
   workItem(id: ID!): WorkItem
 }
 
@@ -237,6 +251,13 @@ input SignInInput {
   password: String!
 }
 
+enum StaffRole {
+  ADMINISTRATOR
+  ASSISTANCE_DESK
+  CLERK
+  LEGAL_DESK
+}
+
 type Thread {
   id: ID!
 
@@ -256,9 +277,10 @@ type Thread {
 }
 
 type Viewer {
-  agencyName: String!
+  agencyName: String
   id: ID!
   name: String!
+  role: StaffRole!
 }
 
 type WorkItem {
@@ -270,6 +292,7 @@ type WorkItem {
   since: DateTime!
   state: WorkState!
   thread: Thread
+  urgent: Boolean!
 
   """Send it back as `seenVersion` in a write."""
   version: Int!

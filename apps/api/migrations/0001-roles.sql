@@ -5,7 +5,8 @@ declare
   name text;
 begin
   foreach name in array array[
-    'insurance_customer', 'insurance_clerk', 'insurance_access', 'insurance_jobs', 'insurance_import'
+    'insurance_customer', 'insurance_clerk', 'insurance_access', 'insurance_jobs', 'insurance_import',
+    'insurance_administrator', 'insurance_assistance_desk', 'insurance_legal_desk'
   ] loop
     -- Roles belong to the whole server, so another database may be creating them right now.
     begin

@@ -4,7 +4,7 @@ import { consoleCodeSender } from './adapters/console-code-sender.ts';
 import { diskFileStore } from './adapters/disk-file-store.ts';
 import { letterCodeSender } from './adapters/letter-code-sender.ts';
 import { storedPushSender } from './adapters/stored-push-sender.ts';
-import { addClerkCommand } from './cli/add-clerk.ts';
+import { addAdministratorCommand } from './cli/add-administrator.ts';
 import { demoCommand } from './cli/demo.ts';
 import { importCommand } from './cli/import.ts';
 import { openRuntime, type AdaptersIn, type Open } from './cli/open-runtime.ts';
@@ -28,7 +28,7 @@ const open: Open = (options, kind) => openRuntime(adaptersIn, options, kind);
 const program = new Command('insurance-service').description(
   "An insurer's self-service app, its API and the agencies' back office.",
 );
-for (const command of [demoCommand, serveCommand, importCommand, addClerkCommand]) {
+for (const command of [demoCommand, serveCommand, importCommand, addAdministratorCommand]) {
   program.addCommand(command(open));
 }
 

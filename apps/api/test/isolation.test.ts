@@ -18,6 +18,8 @@ import { idInputs, rootOperations } from './schema-walk.ts';
  * `fill(owner, api)`: gives the owner a row in each of its tables that the demo leaves empty.
  *
  * A party is `{ customer, clerk }`: a signed-in customer and a clerk of that customer's agency.
+ * A staff case with `by: 'assistance' | 'legal' | 'administrator'` gets that central colleague as
+ * the owner's `clerk`, and every other role as a stranger, the agency's own clerk included.
  */
 const folder = new URL('isolation/', import.meta.url);
 const features = await Promise.all(readdirSync(folder).map((file) => import(folder.href + file)));
@@ -25,6 +27,7 @@ const features = await Promise.all(readdirSync(folder).map((file) => import(fold
 const api = useApi();
 let owner;
 let strangers;
+let central;
 
 beforeAll(async () => {
   const party = async (login, email) => ({
@@ -35,7 +38,31 @@ beforeAll(async () => {
   const neighbour = await party('10000004', 'koeln@lindenhof.example');
   const elsewhere = await party('10000002', 'hamburg@lindenhof.example');
   strangers = { customer: [neighbour, elsewhere], staff: [elsewhere] };
+  central = {
+    assistance: await api.clerk('panne@lindenhof.example'),
+    legal: await api.clerk('recht@lindenhof.example'),
+    administrator: await api.clerk('admin@lindenhof.example'),
+  };
 });
+
+function partiesFor(schema, by) {
+  if (schema === 'customer') return { entitled: owner, others: strangers.customer };
+  // A desk rightly sees a customer for whom it has an item. Its limits are tested with the rows.
+  if (!by) return { entitled: owner, others: strangers.staff };
+  const { [by]: entitled, ...others } = { clerk: owner.clerk, ...central };
+  const party = (clerk) => ({ customer: owner.customer, clerk });
+  return {
+    entitled: party(entitled),
+    others: [...strangers.staff, ...Object.values(others).map(party)],
+  };
+}
+
+/** A role that may not use a field gets an error, which is an answer too. */
+const answerTo = (attempt) =>
+  attempt.catch((error) => {
+    if (error.message.includes('FORBIDDEN')) return 'forbidden';
+    throw error;
+  });
 
 async function ownersRows() {
   await api.jobsDone();
@@ -67,18 +94,21 @@ describe.each([
     expect(cases.map(([place]) => place).sort()).toEqual(idInputs(endpoint.schema));
   });
 
-  test.each(cases)('%s serves only the owner', async (_place, { id, attempt, ownerGets }) => {
-    const ownersId = await id(owner, api);
+  test.each(cases)('%s serves only the owner', async (_place, { id, attempt, ownerGets, by }) => {
+    const { entitled, others } = partiesFor(name, by);
+    const ownersId = await id(entitled, api);
     const before = await ownersRows();
-    for (const stranger of strangers[name]) {
-      expect(await attempt(stranger, ownersId)).toEqual(await attempt(stranger, randomUUID()));
+    for (const stranger of others) {
+      expect(await answerTo(attempt(stranger, ownersId))).toEqual(
+        await answerTo(attempt(stranger, randomUUID())),
+      );
     }
     expect(await ownersRows()).toEqual(before);
 
-    const answer = await attempt(owner, ownersId);
+    const answer = await attempt(entitled, ownersId);
     expect({ answer }).toMatchObject({ answer: ownerGets });
     // The case proves something only if the owner's id makes a difference.
-    const withUnknownId = await attempt(strangers[name][0], randomUUID());
+    const withUnknownId = await answerTo(attempt(others[0], randomUUID()));
     expect([answer, await ownersRows()]).not.toEqual([withUnknownId, before]);
   });
 
@@ -147,6 +177,11 @@ describe('row-level security', () => {
       ['another customer can select notes'],
     ],
     [
+      'that a desk can read without an item',
+      `${table} call allow('insurance_legal_desk', 'select', 'notes', 'true')`,
+      ['legal_desk can select notes'],
+    ],
+    [
       'that is empty, and so proves nothing',
       `create table notes (customer_id uuid); call allow_customer('select', 'notes')`,
       ['notes has no row of the owner: add one with `fill` in test/isolation/'],
@@ -161,7 +196,7 @@ describe('row-level security', () => {
     const roles = await api.sql(`select rolsuper or rolbypassrls or rolcanlogin
         or has_schema_privilege(oid, 'pgboss', 'usage') as privileged
       from pg_roles where rolname like 'insurance\\_%'`);
-    expect(roles.length).toBeGreaterThanOrEqual(5);
+    expect(roles.length).toBeGreaterThanOrEqual(8);
     expect(roles.filter(({ privileged }) => privileged)).toEqual([]);
   });
 });

@@ -10,7 +10,7 @@ import { activate, atOnce, newcomer, register, sendMessage } from './operations.
 import { expectMistake, folderForTest, serverForTest } from './spawning.ts';
 
 // One story, because each start of the embedded database takes seconds.
-test('a second process is refused, kill -9 loses nothing, and add-clerk gives a sign-in', async () => {
+test('a second process is refused, kill -9 loses nothing, and add-administrator gives a sign-in', async () => {
   const data = ['--data', await folderForTest(copyOfDemoData)];
   const first = await serverForTest(['demo', ...data]);
   expectMistake(await runProgram(['demo', '--port', '0', ...data]), /Another process is using/);
@@ -26,8 +26,8 @@ test('a second process is refused, kill -9 loses nothing, and add-clerk gives a 
   const sent = await atOnce(20, () => sendMessage(withToken(first.url, accessToken)));
   await first.stop('SIGKILL');
 
-  const clerk = ['--agency', 'demo-2', '--email', 'Neu@Lindenhof.example', '--name', 'Kim Neu'];
-  const added = await runProgram(['add-clerk', ...clerk, ...data]);
+  const person = ['--email', 'Neu@Lindenhof.example', '--name', 'Kim Neu'];
+  const added = await runProgram(['add-administrator', ...person, ...data]);
   expect(added.status).toBe(0);
 
   const second = await serverForTest(['demo', ...data]);
@@ -37,8 +37,8 @@ test('a second process is refused, kill -9 loses nothing, and add-clerk gives a 
   );
   const password = added.stdout.trim().split(' ').at(-1);
   const office = await signInClerk(second.url, 'neu@lindenhof.example', password);
-  expect(await office('{ viewer { name agencyName } }')).toEqual({
-    viewer: { name: 'Kim Neu', agencyName: 'Agentur Petersen & Aydın' },
+  expect(await office('{ viewer { name role } }')).toEqual({
+    viewer: { name: 'Kim Neu', role: 'ADMINISTRATOR' },
   });
   expect(await second.stop()).toBe(0);
 });
@@ -46,7 +46,7 @@ test('a second process is refused, kill -9 loses nothing, and add-clerk gives a 
 test('--help names the commands', async () => {
   const { status, stdout } = await runProgram(['--help']);
   expect(status).toBe(0);
-  expect(stdout).toMatch(/demo[^]*serve[^]*add-clerk/);
+  expect(stdout).toMatch(/demo[^]*serve[^]*add-administrator/);
 });
 
 test('a port in use is named', async () => {

@@ -90,7 +90,27 @@ async function breaches(api, table, row, { role, stranger, nobody }) {
   return found;
 }
 
-/** Tries each table as another customer and as a clerk of another agency. */
+/** Tries a table as a desk that has no item, and as an administrator. */
+async function centralFaults(api, table, row) {
+  const faults = [];
+  for (const role of ['assistance_desk', 'legal_desk', 'administrator']) {
+    const actor = { role, staffId: randomUUID() };
+    const asStranger = { role: `insurance_${role}`, stranger: actor, nobody: actor };
+    const verbs = await breaches(api, table, row, asStranger);
+    faults.push(...verbs.map((verb) => `${role} can ${verb} ${table.name}`));
+  }
+  return faults.filter((fault) => !administratorsRights.includes(fault));
+}
+
+/** A customer's number, the log and the print queue. */
+const administratorsRights = [
+  'administrator can select customers',
+  'administrator can select audit_log',
+  'administrator can select letters',
+  'administrator can update letters',
+];
+
+/** Tries each table as another customer, as a clerk of another agency and as central staff. */
 export async function rowSecurityFaults(api, { ownerId, neighbourId }) {
   const [agencies] = await api.sql(
     `select agency_id as own, (select agency_id from customers other
@@ -112,6 +132,15 @@ export async function rowSecurityFaults(api, { ownerId, neighbourId }) {
       nobody: clerk(randomUUID()),
     },
   };
+
+  // Handed to the agencies for the while, so that the desks are strangers to every customer.
+  const [{ deskItems }] = await api.sql(
+    `with gone as (select id, desk from work_items where desk is not null), moved as (
+       update work_items set desk = null,
+         agency_id = (select agency_id from customers where customers.id = customer_id)
+       where desk is not null
+     ) select coalesce(json_agg(gone), '[]') as "deskItems" from gone`,
+  );
 
   const faults = [];
   for (const table of await relations(api)) {
@@ -139,6 +168,10 @@ export async function rowSecurityFaults(api, { ownerId, neighbourId }) {
         faults.push(`the owner's ${who} cannot select ${name} despite the grant`);
       }
     }
+    faults.push(...(await centralFaults(api, table, row)));
+  }
+  for (const { id, desk } of deskItems) {
+    await api.sql('update work_items set desk = $2, agency_id = null where id = $1', [id, desk]);
   }
   return faults;
 }

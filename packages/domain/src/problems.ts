@@ -5,6 +5,7 @@ export const problemCodes = [
   'TOO_LONG',
   'NOT_FOUND',
   'ID_REUSED',
+  'ALREADY_TAKEN',
   'TOO_MANY_REQUESTS',
   'DATE_INVALID',
   'DATE_IN_FUTURE',

@@ -1,7 +1,9 @@
+import type { StaffRole } from '@insurance/domain/staff-rules';
+
 /** On whose behalf a transaction runs. It decides the database role, and so which rows exist. */
 export type Actor =
   | SignedInCustomer
-  | Clerk
+  | Staff
   /** Holds a signed link that was issued to this customer. */
   | { role: 'link'; customerId: string }
   /** Sign-in and registration, which have to find a person before one is known. */
@@ -17,12 +19,22 @@ export interface SignedInCustomer {
   signInId: string;
 }
 
-export interface Clerk {
-  role: 'clerk';
+export interface Staff {
+  role: Lowercase<StaffRole>;
+  staffRole: StaffRole;
   staffId: string;
   name: string;
-  agencyId: string;
+  /** Only a clerk has one. */
+  agencyId: string | null;
 }
+
+/** Names the caller of a use case that only an agency's clerks can reach. */
+export type Clerk = Staff;
+
+export const staffActor = (staff: Omit<Staff, 'role'>): Staff => ({
+  ...staff,
+  role: staff.staffRole.toLowerCase() as Staff['role'],
+});
 
 /** The statement that turns a transaction into the actor's. `refused` says if they may not act. */
 export function entryStatement(actor: Actor): { text: string; values: string[] } {
@@ -43,10 +55,13 @@ export function entryStatement(actor: Actor): { text: string; values: string[] }
         values: [actor.customerId],
       };
     case 'clerk':
+    case 'assistance_desk':
+    case 'legal_desk':
+    case 'administrator':
       return {
-        text: `select set_config('role', 'insurance_clerk', true),
-          set_config('app.agency_id', $1, true)`,
-        values: [actor.agencyId],
+        text: `select set_config('role', $1, true), set_config('app.staff_id', $2, true),
+          set_config('app.agency_id', $3, true)`,
+        values: [`insurance_${actor.role}`, actor.staffId, actor.agencyId ?? ''],
       };
     default:
       return {

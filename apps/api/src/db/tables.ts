@@ -9,10 +9,12 @@ import type {
 import type { Sender } from '@insurance/domain/inbox-rules';
 import type { OpeningPeriod } from '@insurance/domain/opening-hours';
 import type { PushPayload, PushPlatform } from '@insurance/domain/push';
+import type { Desk, StaffRole } from '@insurance/domain/staff-rules';
 import type { WorkKind, WorkState } from '@insurance/domain/work-items';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 import type { AccessTables } from '../features/access/tables.ts';
 import type { ProfileTables } from '../features/profile/tables.ts';
+import type { AuditTables } from '../features/audit/tables.ts';
 
 /** Written as JSON text, because the driver would turn an array into a PostgreSQL array. */
 type Json<Value> = ColumnType<Value, string | undefined, string>;
@@ -22,7 +24,7 @@ interface CustomerRow {
   id: Generated<string>;
 }
 
-export interface Tables extends AccessTables, ProfileTables {
+export interface Tables extends AccessTables, ProfileTables, AuditTables {
   installation: {
     kind: 'demo' | 'live';
     seeded: Generated<boolean>;
@@ -76,10 +78,16 @@ export interface Tables extends AccessTables, ProfileTables {
   };
   staff: {
     id: Generated<string>;
-    agency_id: string;
+    role: StaffRole;
+    agency_id: string | null;
     email: string;
     name: string;
+    disabled: Generated<boolean>;
     password_hash: string;
+    password_is_temporary: boolean;
+    totp_secret: string | null;
+    totp_last_step: number | null;
+    invented: boolean;
   };
   staff_sign_ins: { token_hash: string; staff_id: string; expires_at: Date };
   client_writes: CustomerRow & { fingerprint: string };
@@ -92,7 +100,11 @@ export interface Tables extends AccessTables, ProfileTables {
     sent_at: Date;
   };
   work_items: CustomerRow & {
-    agency_id: string;
+    agency_id: string | null;
+    desk: Desk | null;
+    queue: GeneratedAlways<string>;
+    urgent: Generated<boolean>;
+    rank: GeneratedAlways<Date>;
     kind: WorkKind;
     subject_id: string;
     state: WorkState;

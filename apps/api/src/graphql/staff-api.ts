@@ -5,13 +5,14 @@ import '../features/insurer/staff-schema.ts';
 import '../features/profile/staff-schema.ts';
 import '../features/staff/staff-schema.ts';
 import '../features/work-queue/staff-schema.ts';
-import type { Clerk } from '../db/actors.ts';
-import { identifyClerk } from '../features/staff/index.ts';
+import type { Staff } from '../db/actors.ts';
+import { identifyStaff } from '../features/staff/index.ts';
 import type { Endpoint } from './endpoint.ts';
 import { builder } from './staff-builder.ts';
+import { guarded } from './staff-guards.ts';
 
-export const staffApi: Endpoint<Clerk> = {
+export const staffApi: Endpoint<Staff> = {
   path: '/office/graphql',
-  schema: builder.toSchema(),
-  identify: identifyClerk,
+  schema: guarded(builder.toSchema()),
+  identify: identifyStaff,
 };

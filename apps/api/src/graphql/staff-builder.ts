@@ -1,9 +1,16 @@
-import type { Clerk } from '../db/actors.ts';
+import type { StaffRole } from '@insurance/domain/staff-rules';
+import type { Staff } from '../db/actors.ts';
 import type { WorkItemRow } from '../features/work-queue/index.ts';
 import { createBuilder } from './builder.ts';
 import { outcomeType } from './wrappers.ts';
 
-export const builder = createBuilder<Clerk>();
+export const builder = createBuilder<Staff>();
+
+/**
+ * As a field's `extensions`, names the roles that may use it. A field of Query, Mutation, Customer
+ * or WorkItem without it is for clerks. Other roles get an error, or null from an optional field.
+ */
+export const forRoles = (...roles: StaffRole[]) => ({ roles });
 
 /** Declared here because each kind of work adds its own field and its own writes. */
 export const WorkItem = builder.objectRef<WorkItemRow>('WorkItem');

@@ -1,12 +1,14 @@
-import { Link, Redirect, Route, Switch, useLocation } from 'wouter';
+import { Link, Redirect, useLocation } from 'wouter';
+import { RoleContext } from '../api/role.ts';
 import type { Live } from '../api/use-live.ts';
 import { DemoMark, type Insurer } from '../features/insurer/index.ts';
-import { SignOut, type Viewer } from '../features/staff/index.ts';
-import { discardDrafts, hasDrafts, ShortcutHelp, WorkPage } from '../features/work-queue/index.ts';
+import { Post, SignOut, type Viewer } from '../features/staff/index.ts';
+import { discardDrafts, hasDrafts, ShortcutHelp } from '../features/work-queue/index.ts';
 import { Initials, Leaf } from '../ui/marks.tsx';
 import { Preferences } from '../ui/Preferences.tsx';
 import { Missing } from '../ui/states.tsx';
 import styles from './frame.module.css';
+import { pagesFor } from './pages.tsx';
 import { useTexts } from './texts.ts';
 
 export function Starting({ live }: { live: Live<unknown> }) {
@@ -28,7 +30,10 @@ export function Frame({
   viewer: Viewer;
   onSignedOut: () => void;
 }) {
-  const [, navigate] = useLocation();
+  const t = useTexts();
+  const [location, navigate] = useLocation();
+  const pages = pagesFor(viewer.role);
+  const open = pages.find(({ path }) => path.test(location));
 
   function leave() {
     discardDrafts(viewer.id);
@@ -44,25 +49,33 @@ export function Frame({
           <strong>{insurer.name}</strong>
         </Link>
         <DemoMark insurer={insurer} />
+        <nav className={styles.menu} aria-label={t('menu')}>
+          {pages.map((page) => (
+            <Link key={page.href} href={page.href} aria-current={page === open}>
+              {t(page.label)}
+            </Link>
+          ))}
+        </nav>
         <div className={styles.tools}>
           <div className={styles.viewer}>
             <Initials name={viewer.name} size={13} ours />
             <p>
               <strong>{viewer.name}</strong>
-              {viewer.agencyName}
+              <Post role={viewer.role} agencyName={viewer.agencyName} />
             </p>
           </div>
-          <ShortcutHelp />
+          {viewer.role !== 'ADMINISTRATOR' && <ShortcutHelp />}
           <Preferences />
           <SignOut hasDrafts={() => hasDrafts(viewer.id)} onSignedOut={leave} />
         </div>
       </header>
-      <Switch>
-        <Route path={/^\/(items\/[^/]+)?$/}>
-          <WorkPage clerkId={viewer.id} />
-        </Route>
-        <Redirect to="/" replace />
-      </Switch>
+      <RoleContext value={viewer.role}>
+        {open ? (
+          open.render({ viewer, id: open.path.exec(location)?.groups?.id })
+        ) : (
+          <Redirect to={pages[0]?.href ?? '/'} replace />
+        )}
+      </RoleContext>
     </div>
   );
 }

@@ -31,6 +31,31 @@
     letter-spacing: -0.01em;
   }
 }
+.menu {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.125rem;
+  margin-left: 1rem;
+  & a {
+    align-content: center;
+    min-height: var(--target);
+    padding-inline: 0.875rem;
+    border-radius: var(--control-radius);
+    color: var(--muted);
+    font-weight: var(--strong);
+    text-decoration: none;
+  }
+  & a:hover,
+  & [aria-current='true'] {
+    background: var(--pressed);
+    color: var(--text);
+  }
+  @media (width < 52rem) {
+    order: 1;
+    width: 100%;
+    margin-left: 0;
+  }
+}
 .tools {
   display: flex;
   align-items: center;

@@ -58,3 +58,13 @@ export function Stale({ live: { data, failure } }: { live: Live<unknown> }) {
     </Box>
   );
 }
+
+export function ShowMore({ pages }: { pages: Live<{ hasMore: boolean }> & { showMore: () => void } }) {
+  const t = useTexts();
+  if (!pages.data?.hasMore) return null;
+  return (
+    <Button variant="subtle" fullWidth aria-busy={pages.loading} onClick={pages.showMore}>
+      {t('more')}
+    </Button>
+  );
+}

@@ -1,2 +1,3 @@
-export { addClerk } from './add-clerk.ts';
-export { identifyClerk } from './sign-in.ts';
+export { addStaff } from './add-staff.ts';
+export { addWithPassword } from './administer-staff.ts';
+export { identifyStaff } from './sign-in.ts';

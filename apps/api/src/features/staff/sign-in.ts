@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { staffSignInForm } from '@insurance/domain/access-forms';
 import { signInRules } from '@insurance/domain/access-rules';
-import type { Clerk } from '../../db/actors.ts';
+import { staffActor, type Staff } from '../../db/actors.ts';
 import { Reader } from '../../db/reader.ts';
 import { defineRead, type Slots } from '../../db/reads.ts';
 import type { Exchange } from '../../http/exchange.ts';
@@ -59,17 +59,17 @@ const clerkByToken = defineRead((db, { tokenHash, now }: Slots<{ tokenHash: stri
   db
     .selectFrom('staff_sign_ins')
     .innerJoin('staff', 'staff.id', 'staff_id')
-    .select(['staff.id as staffId', 'name', 'agency_id as agencyId'])
+    .select(['staff.id as staffId', 'role as staffRole', 'name', 'agency_id as agencyId'])
     .where('token_hash', '=', tokenHash)
     .where('expires_at', '>', now),
 );
 
-export async function identifyClerk(services: Services, http: Exchange): Promise<Clerk | null> {
+export async function identifyStaff(services: Services, http: Exchange): Promise<Staff | null> {
   const token = http.cookie(staffCookie);
   if (!token) return null;
   const clerk = await new Reader(services.database, { role: 'access' }).first(clerkByToken, {
     tokenHash: hashToken(token),
     now: services.clock(),
   });
-  return clerk && { role: 'clerk', ...clerk };
+  return clerk && staffActor(clerk);
 }

@@ -1,19 +1,25 @@
-import type { Clerk } from '../../db/actors.ts';
+import { staffRoles } from '@insurance/domain/staff-rules';
+import type { Staff } from '../../db/actors.ts';
 import { defineRead, type Slots } from '../../db/reads.ts';
 import { outcome, publicField } from '../../graphql/builder.ts';
-import { builder } from '../../graphql/staff-builder.ts';
+import { builder, forRoles } from '../../graphql/staff-builder.ts';
 import { signInClerk, signOutClerk } from './sign-in.ts';
 
 const agencyName = defineRead((db, { agencyId }: Slots<{ agencyId: string }>) =>
   db.selectFrom('agencies').select('name').where('id', '=', agencyId),
 );
 
-const Viewer = builder.objectRef<Clerk>('Viewer').implement({
+export const Role = builder.enumType('StaffRole', { values: staffRoles });
+
+const Viewer = builder.objectRef<Staff>('Viewer').implement({
   fields: (t) => ({
     id: t.exposeID('staffId'),
     name: t.exposeString('name'),
+    role: t.expose('staffRole', { type: Role }),
     agencyName: t.string({
-      resolve: async (clerk, _args, { read }) => (await read.one(agencyName, clerk)).name,
+      nullable: true,
+      resolve: async ({ agencyId }, _args, { read }) =>
+        agencyId && (await read.one(agencyName, { agencyId })).name,
     }),
   }),
 });
@@ -23,7 +29,7 @@ const SignInInput = builder.inputType('SignInInput', {
 });
 
 builder.queryField('viewer', (t) =>
-  t.field({ type: Viewer, resolve: (_root, _args, { caller }) => caller }),
+  t.field({ type: Viewer, extensions: forRoles(...staffRoles), resolve: (_root, _args, { caller }) => caller }),
 );
 
 builder.mutationFields((t) => ({

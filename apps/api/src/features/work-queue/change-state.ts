@@ -1,3 +1,4 @@
+import type { Desk } from '@insurance/domain/staff-rules';
 import {
   stateAfter,
   workKinds,
@@ -5,20 +6,33 @@ import {
   type WorkKind,
 } from '@insurance/domain/work-items';
 import { sql } from 'kysely';
-import type { Clerk } from '../../db/actors.ts';
+import type { Staff } from '../../db/actors.ts';
 import type { Transaction } from '../../db/database.ts';
 import { refusal } from '../../refusal.ts';
+import { queueOf } from './queries.ts';
 
-/** Puts work into its agency's queue. One that is already there keeps its place. */
+interface NewWork {
+  customerId: string;
+  kind: WorkKind;
+  subjectId: string;
+  /** Gets the item instead of the customer's agency, which then cannot see it. */
+  desk?: Desk;
+  /** Sorts on top while it needs action. */
+  urgent?: boolean;
+}
+
+/** Puts work into its queue. One that is already there keeps its place. */
 export async function raiseWorkItem(
   { db, now }: Transaction,
-  { customerId, kind, subjectId }: { customerId: string; kind: WorkKind; subjectId: string },
+  { customerId, kind, subjectId, desk, urgent = false }: NewWork,
 ) {
   await db
     .insertInto('work_items')
     .values({
       customer_id: customerId,
-      agency_id: db.selectFrom('customers').select('agency_id').where('id', '=', customerId),
+      agency_id: desk ? null : db.selectFrom('customers').select('agency_id').where('id', '=', customerId),
+      desk,
+      urgent,
       kind,
       subject_id: subjectId,
       state: 'NEEDS_ACTION',
@@ -41,7 +55,7 @@ export async function raiseWorkItem(
  */
 export async function lockWorkItem(
   { db }: Transaction,
-  { agencyId }: Clerk,
+  staff: Staff,
   id: string,
   kind?: WorkKind,
 ) {
@@ -55,7 +69,7 @@ export async function lockWorkItem(
       'state',
       'version',
     ])
-    .where('agency_id', '=', agencyId)
+    .where('queue', '=', queueOf(staff))
     .where('id', '=', id)
     .where('kind', 'in', kind ? [kind] : workKinds)
     .forUpdate()

@@ -1,43 +1,62 @@
 import type { WorkState } from '@insurance/domain/work-items';
 import type { QueryCreator } from 'kysely';
+import type { Staff } from '../../db/actors.ts';
 import { paged, type Keyset } from '../../db/keyset.ts';
 import { defineRead, type RowOf, type Slots } from '../../db/reads.ts';
 import type { Tables } from '../../db/tables.ts';
 
-const workItems = (db: QueryCreator<Tables>, { agencyId }: Slots<{ agencyId: string }>) =>
+/** The value of `work_items.queue` on the items that are this person's to work on. */
+export const queueOf = ({ agencyId, staffRole }: Staff) => agencyId ?? staffRole;
+
+const workItems = (db: QueryCreator<Tables>) =>
   db
     .selectFrom('work_items')
     .select(['id', 'customer_id as customerId', 'kind', 'subject_id as subjectId'])
-    .select(['state', 'since', 'version'])
-    .where('agency_id', '=', agencyId);
+    .select(['state', 'since', 'version', 'urgent']);
 
-export const workItemById = defineRead((db, slots: Slots<{ agencyId: string; id: string }>) =>
-  workItems(db, slots).where('id', '=', slots.id),
+/** For the answer to a write that has locked the item. A desk's `agencyId` is null. */
+export const workItemById = defineRead(
+  (db, { agencyId, id }: Slots<{ agencyId: string | null; id: string }>) =>
+    workItems(db).where('agency_id', 'is not distinct from', agencyId).where('id', '=', id),
 );
 
 export type WorkItemRow = RowOf<typeof workItemById>;
 
-const queueOf = (state: WorkState, direction: 'asc' | 'desc') =>
-  defineRead((db, slots: Slots<{ agencyId: string } & Keyset>) =>
+export const workItemInQueue = defineRead(
+  (db, { queue, id }: Slots<{ queue: string; id: string }>) =>
+    workItems(db).where('queue', '=', queue).where('id', '=', id),
+);
+
+export const workItemsOfCustomer = defineRead(
+  (db, slots: Slots<{ queue: string; customerId: string } & Keyset>) =>
     paged(
-      workItems(db, slots).where('state', '=', state),
-      { by: 'work_items.since', direction },
+      workItems(db).where('queue', '=', slots.queue).where('customer_id', '=', slots.customerId),
+      { by: 'work_items.since' },
+      slots,
+    ),
+);
+
+const listOf = (state: WorkState, direction: 'asc' | 'desc') =>
+  defineRead((db, slots: Slots<{ queue: string } & Keyset>) =>
+    paged(
+      workItems(db).where('queue', '=', slots.queue).where('state', '=', state),
+      { by: 'work_items.rank', direction },
       slots,
     ),
   );
 
-/** Open work has the longest wait first, finished work the latest. */
+/** Open work has what is urgent and then the longest wait first, finished work the latest. */
 export const queues = {
-  NEEDS_ACTION: queueOf('NEEDS_ACTION', 'asc'),
-  WAITING: queueOf('WAITING', 'asc'),
-  DONE: queueOf('DONE', 'desc'),
+  NEEDS_ACTION: listOf('NEEDS_ACTION', 'asc'),
+  WAITING: listOf('WAITING', 'asc'),
+  DONE: listOf('DONE', 'desc'),
 };
 
 export const countInState = defineRead(
-  (db, { agencyId, state }: Slots<{ agencyId: string; state: WorkState }>) =>
+  (db, { queue, state }: Slots<{ queue: string; state: WorkState }>) =>
     db
       .selectFrom('work_items')
       .select((eb) => eb.fn.countAll<number>().as('count'))
-      .where('agency_id', '=', agencyId)
+      .where('queue', '=', queue)
       .where('state', '=', state),
 );

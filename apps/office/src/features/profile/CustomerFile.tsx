@@ -12,9 +12,8 @@ import { useTexts } from './texts.ts';
 
 const fileQuery = graphql(
   `
-    query CustomerFile($itemId: ID!) {
-      workItem(id: $itemId) {
-        customer {
+    query CustomerFile($customerId: ID!) {
+      customer(id: $customerId) {
           name
           customerNumber
           birthDate
@@ -30,7 +29,6 @@ const fileQuery = graphql(
           contracts {
             ...ContractFields
           }
-        }
       }
       insurer {
         country
@@ -40,14 +38,14 @@ const fileQuery = graphql(
   [contractFields],
 );
 
-export function CustomerFile({ itemId }: { itemId: string }) {
+export function CustomerFile({ customerId }: { customerId: string }) {
   const t = useTexts();
   const format = useFormats();
-  const live = useLive(useCallback(() => read(fileQuery, { itemId }), [itemId]));
+  const live = useLive(useCallback(() => read(fileQuery, { customerId }), [customerId]));
   if (!live.data) return <Missing live={live} />;
-  if (!live.data.workItem) return null;
+  const { customer } = live.data;
+  if (!customer) return null;
 
-  const { customer } = live.data.workItem;
   const { phone, email, activatedAt, birthDate } = customer;
   const { street, postcode, city, country } = customer.address;
   const abroad = country !== live.data.insurer.country;

@@ -7,6 +7,7 @@ const viewerQuery = graphql(`
     viewer {
       id
       name
+      role
       agencyName
     }
   }

@@ -21,6 +21,10 @@ export const useTexts = defineTexts('staff', {
     draftsWarning: 'You have replies that are not sent. Signing out deletes them.',
     stillSignedIn: 'You are still signed in.',
     stay: 'Stay signed in',
+    CLERK: 'Clerk',
+    ASSISTANCE_DESK: 'Assistance desk',
+    LEGAL_DESK: 'Legal desk',
+    ADMINISTRATOR: 'Administrator',
   },
   de: {
     product: 'Agentur-Backoffice',
@@ -44,5 +48,9 @@ export const useTexts = defineTexts('staff', {
       'Sie haben Antworten, die nicht gesendet sind. Beim Abmelden werden sie gelöscht.',
     stillSignedIn: 'Sie sind noch angemeldet.',
     stay: 'Angemeldet bleiben',
+    CLERK: 'Sachbearbeitung',
+    ASSISTANCE_DESK: 'Notrufzentrale',
+    LEGAL_DESK: 'Rechtsberatung',
+    ADMINISTRATOR: 'Administration',
   },
 });

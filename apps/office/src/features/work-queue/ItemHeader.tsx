@@ -1,23 +1,17 @@
-import { stateAfter, type WorkState } from '@insurance/domain/work-items';
-import type { Tone } from '@insurance/tokens';
+import { stateAfter } from '@insurance/domain/work-items';
 import { Button } from '@mantine/core';
 import { Check, RotateCcw } from 'lucide-react';
 import type { ReactNode, Ref } from 'react';
 import { pick, write } from '../../api/client.ts';
 import type { ItemWork } from '../../api/item-work.ts';
 import { useFormats } from '../../ui/i18n.ts';
-import { Tag } from '../../ui/marks.tsx';
 import { KeyHint, useShortcut } from '../../ui/shortcuts.tsx';
 import { summaryOf } from './kinds.tsx';
 import styles from './page.module.css';
 import { moveMutation, type Item } from './queries.ts';
+import { StateTag } from './StateTag.tsx';
 import { useTexts } from './texts.ts';
 
-const stateTones: Record<WorkState, Tone> = {
-  NEEDS_ACTION: 'warning',
-  WAITING: 'info',
-  DONE: 'success',
-};
 const moves = ['REOPEN', 'CLOSE'] as const;
 
 interface ItemHeaderProps {
@@ -47,7 +41,7 @@ export function ItemHeader({ item, work, headingRef, children }: ItemHeaderProps
           {summaryOf(item).subject}
         </h2>
         <p>
-          <Tag tone={stateTones[item.state]}>{t(item.state)}</Tag>
+          <StateTag state={item.state} />
           {t('since', { day: format.dayOf(item.since), time: format.timeOf(item.since) })}
         </p>
       </div>

@@ -30,6 +30,14 @@ export function ItemPanes({ id, clerkId, queueAddress, onPerformed }: ItemPanesP
   const wide = useMediaQuery('(width >= 75rem)', true, { getInitialValueInEffect: false });
   const [fileOpened, file] = useDisclosure();
   const item = live.data?.workItem;
+  const customerFile = item && (
+    <>
+      <CustomerFile customerId={item.customer.id} />
+      <Button component={Link} href={`/customers/${item.customer.id}`} variant="default" mt="lg" fullWidth>
+        {t('wholeFile')}
+      </Button>
+    </>
+  );
 
   return (
     <div className={styles.panes}>
@@ -65,12 +73,12 @@ export function ItemPanes({ id, clerkId, queueAddress, onPerformed }: ItemPanesP
       {wide ? (
         item !== null && (
           <aside className={styles.file} aria-label={t('file')}>
-            <CustomerFile itemId={id} />
+            {customerFile}
           </aside>
         )
       ) : (
         <Dialog side title={t('file')} opened={fileOpened} onClose={file.close}>
-          <CustomerFile itemId={id} />
+          {customerFile}
         </Dialog>
       )}
     </div>

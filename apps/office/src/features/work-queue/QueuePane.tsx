@@ -1,8 +1,7 @@
 import { workStates } from '@insurance/domain/work-items';
-import { Button } from '@mantine/core';
 import { CheckCheck } from 'lucide-react';
 import { Link } from 'wouter';
-import { Blank, Missing, Stale } from '../../ui/states.tsx';
+import { Blank, Missing, ShowMore, Stale } from '../../ui/states.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { addressOf } from './addresses.ts';
 import { storedDraft } from './drafts.ts';
@@ -53,11 +52,7 @@ export function QueuePane({
             />
           ))}
         </ul>
-        {data?.hasMore && (
-          <Button variant="subtle" fullWidth aria-busy={queue.loading} onClick={queue.showMore}>
-            {t('more')}
-          </Button>
-        )}
+        <ShowMore pages={queue} />
       </div>
     </section>
   );

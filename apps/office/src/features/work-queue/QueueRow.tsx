@@ -57,6 +57,7 @@ export function QueueRow({
       >
         <span className={styles.top}>
           <strong>{row.customer.name}</strong>
+          {row.urgent && row.state === 'NEEDS_ACTION' && <Tag tone="danger">{t('urgent')}</Tag>}
           {hasDraft && <Tag tone="info">{t('draft')}</Tag>}
           <Wait row={row} now={now} />
         </span>

@@ -8,7 +8,9 @@ const rowFields = graphql(
       id
       state
       since
+      urgent
       customer {
+        id
         name
       }
       ...KindSummaries
@@ -28,6 +30,25 @@ export const queueQuery = graphql(
         pageInfo {
           endCursor
           hasNextPage
+        }
+      }
+    }
+  `,
+  [rowFields],
+);
+
+export const customerItemsQuery = graphql(
+  `
+    query CustomerItems($customerId: ID!, $after: String) {
+      customer(id: $customerId) {
+        workItems(first: 20, after: $after) {
+          nodes {
+            ...RowFields
+          }
+          pageInfo {
+            endCursor
+            hasNextPage
+          }
         }
       }
     }

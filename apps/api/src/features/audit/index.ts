@@ -1,0 +1,1 @@
+export { recordAudit, recordFileOpened } from './record.ts';

@@ -1,0 +1,2 @@
+export const fill = ({ customer, clerk }) =>
+  clerk(`{ customer(id: "${customer.customerId}") { birthDate } }`);

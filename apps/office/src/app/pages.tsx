@@ -1,0 +1,36 @@
+import { caseworkers, type StaffRole } from '@insurance/domain/staff-rules';
+import type { ReactNode } from 'react';
+import { CustomerPage, SearchPage } from '../features/customers/index.ts';
+import type { Viewer } from '../features/staff/index.ts';
+import { WorkPage } from '../features/work-queue/index.ts';
+import type { useTexts } from './texts.ts';
+
+interface OfficePage {
+  label: Parameters<ReturnType<typeof useTexts>>[0];
+  /** Where its entry in the menu leads. */
+  href: string;
+  /** All its addresses. A group named `id` is handed to `render`. */
+  path: RegExp;
+  roles: readonly StaffRole[];
+  render: (route: { viewer: Viewer; id?: string }) => ReactNode;
+}
+
+const pages: OfficePage[] = [
+  {
+    label: 'queue',
+    href: '/',
+    path: /^\/(items\/[^/]+)?$/,
+    roles: caseworkers,
+    render: ({ viewer }) => <WorkPage clerkId={viewer.id} />,
+  },
+  {
+    label: 'customers',
+    href: '/customers',
+    path: /^\/customers(\/(?<id>[^/]+))?$/,
+    roles: caseworkers,
+    render: ({ id }) => (id ? <CustomerPage key={id} id={id} /> : <SearchPage />),
+  },
+];
+
+/** In the menu's order. The first is the role's start page. */
+export const pagesFor = (role: StaffRole) => pages.filter(({ roles }) => roles.includes(role));

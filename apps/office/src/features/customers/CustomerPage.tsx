@@ -1,0 +1,46 @@
+import { SearchX } from 'lucide-react';
+import { useCallback } from 'react';
+import { read } from '../../api/client.ts';
+import { graphql } from '../../api/graphql.ts';
+import { ForClerks } from '../../api/role.ts';
+import { useLive } from '../../api/use-live.ts';
+import { Card, Page } from '../../ui/Page.tsx';
+import { Blank, Missing } from '../../ui/states.tsx';
+import { CustomerFile } from '../profile/index.ts';
+import { CustomerItems } from '../work-queue/index.ts';
+import styles from './customers.module.css';
+import { useTexts } from './texts.ts';
+
+const nameQuery = graphql(`
+  query CustomerName($id: ID!) {
+    customer(id: $id) {
+      name
+    }
+  }
+`);
+
+export function CustomerPage({ id }: { id: string }) {
+  const t = useTexts();
+  const live = useLive(useCallback(() => read(nameQuery, { id }), [id]));
+  const customer = live.data?.customer;
+
+  return (
+    <Page title={t('file')}>
+      {!live.data && <Missing live={live} />}
+      {customer === null && <Blank icon={SearchX} title={t('notFound')} hint={t('notFoundHint')} />}
+      {customer && (
+        <div className={styles.columns}>
+          <div>
+            <CustomerFile customerId={id} />
+          </div>
+          <div className={styles.cards}>
+            <Card title={t('items')}>
+              <CustomerItems customerId={id} />
+            </Card>
+            <ForClerks>{null}</ForClerks>
+          </div>
+        </div>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,58 @@
+import { TextInput } from '@mantine/core';
+import { useDebouncedValue } from '@mantine/hooks';
+import { Search, SearchX } from 'lucide-react';
+import { useCallback, useState } from 'react';
+import { Link } from 'wouter';
+import { read } from '../../api/client.ts';
+import { graphql } from '../../api/graphql.ts';
+import { useLive } from '../../api/use-live.ts';
+import { Card, Page, Table } from '../../ui/Page.tsx';
+import { Blank, Missing, Stale } from '../../ui/states.tsx';
+import { useTexts } from './texts.ts';
+
+const searchQuery = graphql(`
+  query FindCustomers($search: String!) {
+    customers(search: $search) {
+      id
+      name
+      customerNumber
+    }
+  }
+`);
+
+export function SearchPage() {
+  const t = useTexts();
+  const [typed, setTyped] = useState('');
+  const [search] = useDebouncedValue(typed, 200);
+  const live = useLive(useCallback(() => read(searchQuery, { search }), [search]));
+  const found = live.data?.customers;
+
+  return (
+    <Page title={t('customers')} intro={t('intro')}>
+      <TextInput
+        type="search"
+        label={t('search')}
+        leftSection={<Search size={18} />}
+        autoFocus
+        maw="28rem"
+        value={typed}
+        onChange={({ target }) => setTyped(target.value)}
+      />
+      <Stale live={live} />
+      <Card>
+        {!found && <Missing live={live} />}
+        {found?.length === 0 && <Blank icon={SearchX} title={t('none')} hint={t('noneHint')} />}
+        {found && found.length > 0 && (
+          <Table
+            label={t('customers')}
+            rows={found}
+            columns={[
+              [t('name'), ({ id, name }) => <Link href={`/customers/${id}`}>{name}</Link>],
+              [t('number'), ({ customerNumber }) => customerNumber],
+            ]}
+          />
+        )}
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,21 @@
+/** All that the audit log records. The back office needs a text for each. */
+export const auditActions = [
+  'FILE_OPENED',
+  'LETTER_ORDERED',
+  'LETTER_DOWNLOADED',
+  'LETTER_PRINTED',
+  'STAFF_SIGNED_IN',
+  'STAFF_ADDED',
+  'STAFF_CHANGED',
+  'STAFF_DISABLED',
+  'STAFF_ENABLED',
+  'STAFF_PASSWORD_RESET',
+  'STAFF_PASSWORD_SET',
+  'SECOND_FACTOR_RESET',
+  'SECOND_FACTOR_ENROLLED',
+  'AGENCY_ADDED',
+  'AGENCY_CHANGED',
+  'KEYS_ROTATED',
+] as const;
+
+export type AuditAction = (typeof auditActions)[number];
