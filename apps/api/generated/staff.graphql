@@ -13,6 +13,17 @@ type Analytics {
   url: String!
 }
 
+type Attachment {
+  customerId: ID!
+  id: ID!
+  mime: String!
+  name: String!
+  sizeBytes: Int!
+
+  """A short-lived signed link, from the server's root."""
+  url: String!
+}
+
 type BankAccount {
   holder: String!
   iban: String!
@@ -114,6 +125,12 @@ scalar Date
 """An instant, ISO 8601 with an offset."""
 scalar DateTime
 
+enum DocumentCategory {
+  CERTIFICATE
+  OTHER
+  PROOF
+}
+
 type Hotlines {
   assistance: String
   legal: String
@@ -136,9 +153,13 @@ type Insurer {
 }
 
 type Message {
+  attachments: [Attachment!]!
   authorName: String
   body: String!
   id: ID!
+
+  """Set on a message that `sendDocument` made. It never changes."""
+  receipt: Receipt
   sender: Sender!
   sentAt: DateTime!
   threadId: ID!
@@ -210,6 +231,8 @@ type Problem {
 }
 
 type Query {
+  """One of a customer's files, for a fresh link."""
+  attachment(customerId: ID!, id: ID!): Attachment
   customer(id: ID!): Customer
 
   """The first 20 with this number, or with all these words in their name."""
@@ -227,6 +250,11 @@ type Query {
 
   """Counts as opening the customer's file."""
   workItem(id: ID!): WorkItem
+}
+
+type Receipt {
+  category: DocumentCategory!
+  contractNumber: String
 }
 
 input ReplyInput {

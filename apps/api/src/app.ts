@@ -1,7 +1,7 @@
 import fastifyCookie from '@fastify/cookie';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyError } from 'fastify';
 import helmet from 'helmet';
-import { serveDownloads } from './features/files/index.ts';
+import { serveDownloads, serveUploads } from './features/files/index.ts';
 import { customerApi } from './graphql/customer-api.ts';
 import { serveGraphQL } from './graphql/endpoint.ts';
 import { staffApi } from './graphql/staff-api.ts';
@@ -15,7 +15,8 @@ export async function createApp(services: Services, options: { trustedProxies: s
     // Addresses can hold signed links.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustedProxies.length > 0 && options.trustedProxies,
-    requestTimeout: 60_000,
+    // Long enough for the largest upload on a poor signal. Headers still have one minute.
+    requestTimeout: 15 * 60_000,
   });
 
   app.setErrorHandler((err: FastifyError, request, reply) => {
@@ -55,6 +56,7 @@ export async function createApp(services: Services, options: { trustedProxies: s
   serveGraphQL(app, services, customerApi);
   serveGraphQL(app, services, staffApi);
   serveDownloads(app, services);
+  await serveUploads(app, services);
   await serveWebApps(app);
   return app;
 }

@@ -48,4 +48,6 @@ export interface FileStore {
   /** Resolves once the file would survive a crash. */
   put(key: string, content: Readable | Uint8Array): Promise<void>;
   get(key: string): Promise<Readable>;
+  /** Succeeds too if there is no such file. */
+  remove(key: string): Promise<void>;
 }

@@ -30,6 +30,7 @@ function buildFormats(language: Language) {
 
   const exact = euros();
   const whole = euros({ minimumFractionDigits: 0, maximumFractionDigits: 0 });
+  const tenths = kept(() => new Intl.NumberFormat(locale, { maximumFractionDigits: 1 }));
   const calendarDay = dates({ ...dayParts[language], timeZone: 'UTC' });
   const weekdayName = dates({ weekday: 'short', timeZone: 'UTC' });
   const localDay = dates(dayParts[language]);
@@ -39,6 +40,10 @@ function buildFormats(language: Language) {
     money: (cents: number) => exact().format(cents / 100),
     /** Sums insured read better without ",00". */
     sum: (cents: number) => (cents % 100 === 0 ? whole() : exact()).format(cents / 100),
+    fileSize: (bytes: number) =>
+      bytes < 1024 ** 2
+        ? `${Math.ceil(bytes / 1024)}\u00a0KB`
+        : `${tenths().format(bytes / 1024 ** 2)}\u00a0MB`,
     day: (day: Day) => calendarDay().format(new Date(day)),
     /** 1 January 2024 was a Monday. */
     weekday: (weekday: number) => weekdayName().format(Date.UTC(2024, 0, weekday)),

@@ -21,5 +21,6 @@ export function diskFileStore(root: string): FileStore {
       await folder.sync();
     },
     get: async (key) => (await open(join(root, key))).createReadStream(),
+    remove: (key) => rm(join(root, key), { force: true }),
   };
 }

@@ -6,6 +6,7 @@ import type {
   CoverProduct,
   PaymentInterval,
 } from '@insurance/domain/contracts';
+import type { DocumentCategory, DocumentType } from '@insurance/domain/document-rules';
 import type { Sender } from '@insurance/domain/inbox-rules';
 import type { OpeningPeriod } from '@insurance/domain/opening-hours';
 import type { PushPayload, PushPlatform } from '@insurance/domain/push';
@@ -98,6 +99,8 @@ export interface Tables extends AccessTables, ProfileTables, AuditTables {
     author_name: string | null;
     body: string;
     sent_at: Date;
+    document_category: DocumentCategory | null;
+    contract_number: string | null;
   };
   work_items: CustomerRow & {
     agency_id: string | null;
@@ -117,12 +120,29 @@ export interface Tables extends AccessTables, ProfileTables, AuditTables {
     payload: Json<PushPayload>;
     created_at: Date;
   };
-  files: CustomerRow & { key: string; name: string; mime: string; size_bytes: number };
+  files: CustomerRow & {
+    key: string;
+    name: string;
+    mime: string;
+    size_bytes: number;
+    source: Generated<'CUSTOMER' | 'INSURER'>;
+    upload_hash: string | null;
+    unattached_since: Date | null;
+  };
+  attachments: {
+    customer_id: string;
+    owner_kind: string;
+    owner_id: string;
+    position: number;
+    file_id: string;
+  };
   documents: CustomerRow & {
     contract_id: string | null;
     file_id: string;
-    type: 'POLICY' | 'INVOICE' | 'LETTER' | 'UPLOAD';
+    type: DocumentType;
     title: string;
     created_at: Date;
+    read_at: Date | null;
+    published_by: string | null;
   };
 }

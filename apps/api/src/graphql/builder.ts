@@ -18,6 +18,7 @@ interface SchemaTypes<Caller extends Actor> {
     Problem: Problem;
     Outcome: { problems: Problem[] };
     PageInfo: { hasNextPage: boolean; endCursor: string | null };
+    Attachment: { id: string; customerId: string; name: string; mime: string; sizeBytes: number };
     /** Only the id: each field reads for itself, so that all of them share one statement. */
     Customer: { customerId: string };
   };

@@ -1,6 +1,7 @@
 import '../features/access/customer-schema.ts';
 import '../features/contracts/customer-schema.ts';
 import '../features/documents/customer-schema.ts';
+import '../features/files/customer-schema.ts';
 import '../features/inbox/customer-schema.ts';
 import '../features/insurer/customer-schema.ts';
 import '../features/notifications/customer-schema.ts';

@@ -1,40 +1,15 @@
-import type { RowOf } from '../../db/reads.ts';
+import { forAnyCaller, outcome } from '../../graphql/builder.ts';
 import { builder } from '../../graphql/customer-builder.ts';
-import { idArg, page, pageArgs } from '../../graphql/pages.ts';
-import { connectionType } from '../../graphql/wrappers.ts';
-import { signedLink } from '../files/index.ts';
-import { documentById, documentsOfContract, documentsOfCustomer } from './queries.ts';
+import { idArg } from '../../graphql/pages.ts';
+import { outcomeType } from '../../graphql/wrappers.ts';
+import { markDocumentRead } from './mark-read.ts';
+import { documentById, unreadDocuments } from './queries.ts';
+import { defineDocuments } from './types.ts';
 
-const DocumentType = builder.enumType('DocumentType', {
-  values: ['POLICY', 'INVOICE', 'LETTER', 'UPLOAD'] as const,
-});
-
-const Document = builder.objectRef<RowOf<typeof documentById>>('Document').implement({
-  fields: (t) => ({
-    id: t.exposeID('id'),
-    contractId: t.exposeID('contractId', { nullable: true }),
-    type: t.expose('type', { type: DocumentType }),
-    title: t.exposeString('title'),
-    createdAt: t.expose('createdAt', { type: 'DateTime' }),
-    url: t.string({
-      description: "A short-lived signed link, from the server's root.",
-      resolve: (document, _args, { services }) => signedLink(services, document),
-    }),
-  }),
-});
-const DocumentConnection = connectionType(builder, Document);
+const { Document } = defineDocuments(forAnyCaller(builder));
+const DocumentOutcome = outcomeType(builder, 'document', Document);
 
 builder.objectFields('Customer', (t) => ({
-  documents: t.field({
-    type: DocumentConnection,
-    args: { ...pageArgs(t.arg), contractId: t.arg.id() },
-    resolve: ({ customerId }, { contractId, ...args }, { read }) =>
-      page(args, (keyset) =>
-        contractId == null
-          ? read.all(documentsOfCustomer, { customerId, ...keyset })
-          : read.all(documentsOfContract, { customerId, contractId: idArg(contractId), ...keyset }),
-      ),
-  }),
   document: t.field({
     type: Document,
     nullable: true,
@@ -42,4 +17,21 @@ builder.objectFields('Customer', (t) => ({
     resolve: ({ customerId }, { id }, { read }) =>
       read.first(documentById, { customerId, id: idArg(id) }),
   }),
+  unreadDocuments: t.int({
+    resolve: async (customer, _args, { read }) => (await read.one(unreadDocuments, customer)).count,
+  }),
 }));
+
+builder.mutationField('markDocumentRead', (t) =>
+  t.field({
+    type: DocumentOutcome,
+    args: { id: t.arg.id({ required: true }) },
+    resolve: (_root, args, context) =>
+      outcome(async () => {
+        const { customerId } = context.caller;
+        const id = idArg(args.id);
+        await context.write((tx) => markDocumentRead(tx, customerId, id));
+        return context.read.one(documentById, { customerId, id });
+      }),
+  }),
+);

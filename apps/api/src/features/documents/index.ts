@@ -1,1 +1,2 @@
-export { publishDocument, storePdf } from './publish-document.ts';
+export { contractNumberOf } from './contract-number.ts';
+export { listUploads, publishDocument, storePdf } from './publish-document.ts';

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import type { DocumentType } from '@insurance/domain/document-rules';
+import { storedName } from '@insurance/domain/file-names';
 import type { Transaction } from '../../db/database.ts';
-import type { Tables } from '../../db/tables.ts';
 import type { FileStore } from '../../ports.ts';
 
 interface NewDocument {
   customerId: string;
   contractId: string | null;
-  type: Tables['documents']['type'];
+  type: DocumentType;
   title: string;
 }
 
@@ -25,7 +26,7 @@ export async function publishDocument(
 ) {
   await db
     .insertInto('files')
-    .values({ ...file, customer_id: customerId, name: `${title}.pdf` })
+    .values({ ...file, customer_id: customerId, name: storedName(title, 'application/pdf') })
     .execute();
   await db
     .insertInto('documents')
@@ -37,5 +38,27 @@ export async function publishDocument(
       title,
       created_at: now,
     })
+    .execute();
+}
+
+/** Lists files that the customer sent. They know what is in them, so these begin as read. */
+export async function listUploads(
+  { db, now }: Transaction,
+  { customerId, contractId }: Pick<NewDocument, 'customerId' | 'contractId'>,
+  files: { id: string; name: string }[],
+) {
+  await db
+    .insertInto('documents')
+    .values(
+      files.map(({ id, name }) => ({
+        customer_id: customerId,
+        contract_id: contractId,
+        file_id: id,
+        type: 'UPLOAD' as const,
+        title: name,
+        created_at: now,
+        read_at: now,
+      })),
+    )
     .execute();
 }

@@ -1,17 +1,9 @@
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance } from 'fastify';
 import { Reader } from '../../db/reader.ts';
-import { defineRead, type Slots } from '../../db/reads.ts';
 import type { Services } from '../../services.ts';
 import { downloadPath, fileToken } from './links.ts';
-
-const fileById = defineRead((db, { sub, file }: Slots<{ sub: string; file: string }>) =>
-  db
-    .selectFrom('files')
-    .select(['key', 'name', 'mime', 'size_bytes as sizeBytes'])
-    .where('customer_id', '=', sub)
-    .where('id', '=', file),
-);
+import { storedFile } from './queries.ts';
 
 export function serveDownloads(app: FastifyInstance, services: Services) {
   app.get<{ Querystring: { token?: unknown } }>(downloadPath, async (request, reply) => {
@@ -19,7 +11,7 @@ export function serveDownloads(app: FastifyInstance, services: Services) {
     if (!claims) return reply.status(403).send({ message: 'The link has expired.' });
 
     const reader = new Reader(services.database, { role: 'link', customerId: claims.sub });
-    const file = await reader.first(fileById, claims);
+    const file = await reader.first(storedFile, { customerId: claims.sub, id: claims.file });
     if (!file) return reply.status(404).send({ message: 'The file no longer exists.' });
 
     const content = await services.files.get(file.key);

@@ -1,2 +1,6 @@
+export { attachFiles, attachmentNamesOf, attachmentsOf } from './attachments.ts';
 export { serveDownloads } from './downloads.ts';
 export { signedLink } from './links.ts';
+export { attachmentColumns } from './queries.ts';
+export { removeStoredFiles, sweepUploads } from './sweep.ts';
+export { serveUploads } from './uploads.ts';

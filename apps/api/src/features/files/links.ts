@@ -9,3 +9,9 @@ export async function signedLink(services: Services, file: { customerId: string;
   const claims = { sub: file.customerId, file: file.fileId };
   return `${downloadPath}?token=${await fileToken.sign(services, claims, validSeconds)}`;
 }
+
+/** Lets a clerk upload for one customer. Their cookie will not do: it counts only with JSON. */
+export const uploadTicket = tokenKind<{ sub: string }>('upload');
+
+export const issueUploadTicket = (services: Services, customerId: string) =>
+  uploadTicket.sign(services, { sub: customerId }, validSeconds);

@@ -1,5 +1,11 @@
+import type { DocumentCategory } from '@insurance/domain/document-rules';
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database.ts';
+
+export interface Receipt {
+  category: DocumentCategory;
+  contractNumber: string | null;
+}
 
 interface NewMessage {
   customerId: string;
@@ -8,10 +14,11 @@ interface NewMessage {
   body: string;
   /** Set for a clerk's message. */
   authorName?: string;
+  receipt?: Receipt;
 }
 
 export async function appendMessage({ db, now }: Transaction, message: NewMessage) {
-  const { customerId, threadId, id, body, authorName } = message;
+  const { customerId, threadId, id, body, authorName, receipt } = message;
   // Times rise strictly within a thread, so its order holds even where servers' clocks differ.
   const thread = await db
     .updateTable('threads')
@@ -33,6 +40,8 @@ export async function appendMessage({ db, now }: Transaction, message: NewMessag
       author_name: authorName,
       body,
       sent_at: thread.updated_at,
+      document_category: receipt?.category,
+      contract_number: receipt?.contractNumber,
     })
     .execute();
 }

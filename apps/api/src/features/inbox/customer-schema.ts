@@ -4,10 +4,11 @@ import { idArg, page, pageArgs } from '../../graphql/pages.ts';
 import { connectionType, outcomeType } from '../../graphql/wrappers.ts';
 import { markReadUpTo } from './mark-read.ts';
 import { messageById, threadById, threadsOfCustomer, unreadOfCustomer } from './queries.ts';
+import { sendDocument } from './send-document.ts';
 import { sendMessage } from './send-message.ts';
 import { defineThreads } from './types.ts';
 
-const { Message, Thread } = defineThreads(forAnyCaller(builder));
+const { DocumentCategory, Message, Thread } = defineThreads(forAnyCaller(builder));
 const ThreadConnection = connectionType(builder, Thread);
 const MessageOutcome = outcomeType(builder, 'message', Message);
 const ThreadOutcome = outcomeType(builder, 'thread', Thread);
@@ -20,7 +21,19 @@ const SendMessageInput = builder.inputType('SendMessageInput', {
     }),
     threadId: t.id({ description: 'Left out to start a conversation.' }),
     subject: t.string(),
-    body: t.string({ required: true }),
+    body: t.string({ required: true, description: 'May be empty if there are attachments.' }),
+    attachmentIds: t.idList({ description: 'Files that were sent to `POST /files`.' }),
+  }),
+});
+
+const SendDocumentInput = builder.inputType('SendDocumentInput', {
+  fields: (t) => ({
+    id: t.id({ required: true, description: 'A UUID made by the client.' }),
+    category: t.field({ type: DocumentCategory, required: true }),
+    contractId: t.id(),
+    subject: t.string({ description: "The files' names if left out." }),
+    note: t.string(),
+    attachmentIds: t.idList({ required: true }),
   }),
 });
 
@@ -52,6 +65,17 @@ builder.mutationFields((t) => ({
       outcome(async () => {
         const { customerId } = context.caller;
         const id = await context.write((tx) => sendMessage(tx, customerId, input));
+        return context.read.one(messageById, { customerId, id });
+      }),
+  }),
+  sendDocument: t.field({
+    type: MessageOutcome,
+    description: 'Files the uploads under Documents. The message, in a new thread, is the receipt.',
+    args: { input: t.arg({ type: SendDocumentInput, required: true }) },
+    resolve: (_root, { input }, context) =>
+      outcome(async () => {
+        const { customerId } = context.caller;
+        const id = await context.write((tx) => sendDocument(tx, customerId, input));
         return context.read.one(messageById, { customerId, id });
       }),
   }),

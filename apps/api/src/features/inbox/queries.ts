@@ -3,10 +3,14 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { paged, type Keyset } from '../../db/keyset.ts';
 import { defineRead, type Slots } from '../../db/reads.ts';
 import type { Tables } from '../../db/tables.ts';
+import { attachmentNamesOf, attachmentsOf } from '../files/index.ts';
 
 type OfCustomer<More = object> = Slots<{ customerId: string } & More>;
 
 const previewLength = 160;
+const previewText = sql<string>`left(
+  coalesce(nullif(body, ''), ${attachmentNamesOf('MESSAGE', 'messages.id')}), ${sql.lit(previewLength)}
+)`;
 
 const threads = (db: QueryCreator<Tables>, { customerId }: OfCustomer) =>
   db
@@ -16,7 +20,7 @@ const threads = (db: QueryCreator<Tables>, { customerId }: OfCustomer) =>
       jsonObjectFrom(
         eb
           .selectFrom('messages')
-          .select(['sender', sql<string>`left(body, ${sql.lit(previewLength)})`.as('text')])
+          .select(['sender', previewText.as('text')])
           .whereRef('messages.customer_id', '=', 'threads.customer_id')
           .whereRef('messages.thread_id', '=', 'threads.id')
           .orderBy('sent_at', 'desc')
@@ -47,6 +51,8 @@ const messages = (db: QueryCreator<Tables>, { customerId }: OfCustomer) =>
     .selectFrom('messages')
     .select(['id', 'thread_id as threadId', 'sender', 'author_name as authorName'])
     .select(['body', 'sent_at as sentAt'])
+    .select(['document_category as category', 'contract_number as contractNumber'])
+    .select(attachmentsOf('MESSAGE', 'messages.id').as('attachments'))
     .where('customer_id', '=', customerId);
 
 export const messagesOfThread = defineRead((db, slots: OfCustomer<{ threadId: string } & Keyset>) =>

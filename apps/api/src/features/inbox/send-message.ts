@@ -1,21 +1,32 @@
 import { clientId, rowId } from '@insurance/domain/fields';
-import { messageForm } from '@insurance/domain/inbox-forms';
+import { messageWithFilesForm } from '@insurance/domain/inbox-forms';
 import { subjectFrom } from '@insurance/domain/inbox-rules';
 import { z } from 'zod';
 import type { Transaction } from '../../db/database.ts';
 import { once } from '../../db/once.ts';
 import { parseInput, refusal } from '../../refusal.ts';
+import { attachFiles } from '../files/index.ts';
 import { raiseWorkItem } from '../work-queue/index.ts';
-import { appendMessage } from './append-message.ts';
+import { appendMessage, type Receipt } from './append-message.ts';
 
 interface SendMessageInput {
   id: string;
   threadId?: string | null;
   subject?: string | null;
   body: string;
+  attachmentIds?: string[] | null;
 }
 
-const messageInput = messageForm.extend({ threadId: rowId.nullish() });
+interface CustomerMessage {
+  id: string;
+  threadId?: string | null;
+  subject: string | null;
+  body: string | null;
+  attachmentIds: string[];
+  receipt?: Receipt;
+}
+
+const messageInput = messageWithFilesForm.safeExtend({ threadId: rowId.nullish() });
 
 async function startThread({ db, now }: Transaction, customerId: string, subject: string) {
   return db
@@ -36,18 +47,27 @@ async function findThread({ db }: Transaction, customerId: string, id: string) {
   return thread;
 }
 
+/** Puts a checked message into its thread and before the agency. Gives its files. */
+export async function deliver(tx: Transaction, customerId: string, message: CustomerMessage) {
+  const { id, threadId, subject, body, attachmentIds: fileIds, receipt } = message;
+  const files = await attachFiles(tx, { customerId, ownerKind: 'MESSAGE', ownerId: id, fileIds });
+  const gist = body && !receipt ? body : files.map(({ name }) => name).join(', ');
+  const thread = threadId
+    ? await findThread(tx, customerId, threadId)
+    : await startThread(tx, customerId, subject ?? subjectFrom(gist));
+  await raiseWorkItem(tx, { customerId, kind: 'MESSAGE', subjectId: thread.id });
+  await appendMessage(tx, { customerId, threadId: thread.id, id, body: body ?? '', receipt });
+  return files;
+}
+
 /** Gives the message's id. */
 export async function sendMessage(tx: Transaction, customerId: string, input: SendMessageInput) {
   const { id } = parseInput(z.object({ id: clientId }), input);
-  const content = ['sendMessage', input.threadId, input.subject, input.body];
+  const { threadId, subject, body, attachmentIds } = input;
+  const content = ['sendMessage', threadId, subject, body, attachmentIds ?? []];
 
   await once(tx, { customerId, id, content }, async () => {
-    const { threadId, subject, body } = parseInput(messageInput, input);
-    const thread = threadId
-      ? await findThread(tx, customerId, threadId)
-      : await startThread(tx, customerId, subject ?? subjectFrom(body));
-    await raiseWorkItem(tx, { customerId, kind: 'MESSAGE', subjectId: thread.id });
-    await appendMessage(tx, { customerId, threadId: thread.id, id, body });
+    await deliver(tx, customerId, { ...parseInput(messageInput, input), id });
   });
   return id;
 }

@@ -1,14 +1,25 @@
+import { documentCategories } from '@insurance/domain/document-rules';
 import { senders } from '@insurance/domain/inbox-rules';
 import type { RowOf } from '../../db/reads.ts';
 import type { Builder } from '../../graphql/builder.ts';
 import { page, pageArgs } from '../../graphql/pages.ts';
 import { connectionType } from '../../graphql/wrappers.ts';
+import type { Receipt } from './append-message.ts';
 import { messagesOfThread, type messageById, type threadById } from './queries.ts';
 
 type ThreadRow = RowOf<typeof threadById>;
 
 export function defineThreads(builder: Builder) {
   const Sender = builder.enumType('Sender', { values: senders });
+
+  const DocumentCategory = builder.enumType('DocumentCategory', { values: documentCategories });
+
+  const Receipt = builder.objectRef<Receipt>('Receipt').implement({
+    fields: (t) => ({
+      category: t.expose('category', { type: DocumentCategory }),
+      contractNumber: t.exposeString('contractNumber', { nullable: true }),
+    }),
+  });
 
   const Message = builder.objectRef<RowOf<typeof messageById>>('Message').implement({
     fields: (t) => ({
@@ -18,6 +29,13 @@ export function defineThreads(builder: Builder) {
       authorName: t.exposeString('authorName', { nullable: true }),
       body: t.exposeString('body'),
       sentAt: t.expose('sentAt', { type: 'DateTime' }),
+      attachments: t.expose('attachments', { type: ['Attachment'] }),
+      receipt: t.field({
+        type: Receipt,
+        nullable: true,
+        description: 'Set on a message that `sendDocument` made. It never changes.',
+        resolve: ({ category, contractNumber }) => category && { category, contractNumber },
+      }),
     }),
   });
   const MessageConnection = connectionType(builder, Message);
@@ -46,5 +64,5 @@ export function defineThreads(builder: Builder) {
     }),
   });
 
-  return { Message, Thread };
+  return { DocumentCategory, Message, Thread };
 }

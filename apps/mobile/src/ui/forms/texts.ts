@@ -1,4 +1,5 @@
 import { codeRules, passwordRules, signInRules } from '@insurance/domain/access-rules';
+import { fileProblemTexts } from '@insurance/domain/file-texts';
 import type { ProblemCode } from '@insurance/domain/problems';
 import { defineTexts } from '../../language/define-texts';
 
@@ -17,6 +18,7 @@ export const useProblemTexts = defineTexts<FormText>('problems', {
     ID_REUSED: 'This has already been sent.',
     ALREADY_TAKEN: 'This is already in use.',
     TOO_MANY_REQUESTS: 'That was too many attempts. Please try again in {{wait}}.',
+    ...fileProblemTexts.en,
     DATE_INVALID: 'Enter a real date, with four digits for the year.',
     DATE_IN_FUTURE: 'This date cannot be in the future.',
     IBAN_COUNTRY: 'An IBAN starts with two letters for the country, such as DE.',
@@ -56,6 +58,7 @@ export const useProblemTexts = defineTexts<FormText>('problems', {
     ID_REUSED: 'Das wurde bereits gesendet.',
     ALREADY_TAKEN: 'Das wird bereits verwendet.',
     TOO_MANY_REQUESTS: 'Das waren zu viele Versuche. Bitte versuchen Sie es in {{wait}} erneut.',
+    ...fileProblemTexts.de,
     DATE_INVALID: 'Geben Sie ein gültiges Datum ein, das Jahr mit vier Ziffern.',
     DATE_IN_FUTURE: 'Dieses Datum darf nicht in der Zukunft liegen.',
     IBAN_COUNTRY: 'Eine IBAN beginnt mit zwei Buchstaben für das Land, etwa DE.',

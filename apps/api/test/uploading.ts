@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { uploadFile } from '@insurance/test-support/clients';
+import { mutation } from './operations.ts';
+
+/** As much of a PDF as the server looks at, different each time. */
+export const pdf = (filling = randomUUID()) => Buffer.from(`%PDF-1.4\n% ${filling}\n%%EOF\n`);
+
+/** Gives the file's id. */
+export async function uploaded(api, customer, name = 'Nachweis.pdf', content = pdf()) {
+  const answer = await uploadFile(api.url, customer, content, { name });
+  if (answer.status !== 200) throw new Error(`Upload refused: ${JSON.stringify(answer)}`);
+  return answer.id;
+}
+
+const document = mutation(
+  'sendDocument',
+  'SendDocumentInput',
+  'message { id threadId body sentAt receipt { category contractNumber } attachments { name mime } }',
+);
+export const sendDocument = (customer, input) =>
+  document(customer, { id: randomUUID(), category: 'PROOF', ...input });
+
+export async function markDocumentRead(customer, id) {
+  const query = `mutation ($id: ID!) {
+    markDocumentRead(id: $id) { document { read } problems { code path } }
+  }`;
+  return (await customer(query, { id })).markDocumentRead;
+}

@@ -1,0 +1,29 @@
+import { fileRules, inMegabytes } from './file-rules.ts';
+
+const { maxMegapixels, maxHeicMegapixels } = fileRules;
+const maxMegabytes = inMegabytes(fileRules.maxBytes);
+
+/** Why a file was refused, in the same words for customers and clerks. */
+export const fileProblemTexts = {
+  en: {
+    FILE_EMPTY: 'This file is empty. Please choose it again.',
+    FILE_DAMAGED: 'This file is incomplete or damaged. Please save or photograph it again.',
+    FILE_TOO_LARGE: `This file is larger than ${maxMegabytes} MB. Please send a smaller one.`,
+    FILE_TYPE: 'This kind of file cannot be sent. Please use PDF, JPEG, PNG or HEIC.',
+    IMAGE_TOO_LARGE: `This picture has more than ${maxMegapixels} megapixels (HEIC: ${maxHeicMegapixels}). Please send a smaller one.`,
+    FILE_MISSING: 'A file has not arrived. Please attach it again.',
+    TOO_MANY_FILES: 'These are too many files. Please send the rest separately.',
+    STORAGE_FULL: 'There is no room left for your files. Please contact your agency.',
+  },
+  de: {
+    FILE_EMPTY: 'Diese Datei ist leer. Bitte wählen Sie sie erneut aus.',
+    FILE_DAMAGED:
+      'Diese Datei ist unvollständig oder beschädigt. Bitte speichern oder fotografieren Sie sie erneut.',
+    FILE_TOO_LARGE: `Diese Datei ist größer als ${maxMegabytes} MB. Bitte senden Sie eine kleinere.`,
+    FILE_TYPE: 'Diese Dateiart lässt sich nicht senden. Bitte nutzen Sie PDF, JPEG, PNG oder HEIC.',
+    IMAGE_TOO_LARGE: `Dieses Bild hat mehr als ${maxMegapixels} Megapixel (HEIC: ${maxHeicMegapixels}). Bitte senden Sie ein kleineres.`,
+    FILE_MISSING: 'Eine Datei ist nicht angekommen. Bitte hängen Sie sie erneut an.',
+    TOO_MANY_FILES: 'Das sind zu viele Dateien. Bitte senden Sie die übrigen getrennt.',
+    STORAGE_FULL: 'Für Ihre Dateien ist kein Platz mehr. Bitte wenden Sie sich an Ihre Agentur.',
+  },
+};
