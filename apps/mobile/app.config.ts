@@ -30,6 +30,14 @@ const config: ExpoConfig = {
   web: { favicon: './assets/favicon.png', output: 'single' },
   experiments: { reactCompiler: true },
   plugins: [
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Fotografieren Sie Schäden und Belege. / Photograph damage and receipts.',
+        photosPermission: 'Hängen Sie Fotos an. / Attach photos.',
+        microphonePermission: false,
+      },
+    ],
     ['expo-localization', { supportedLocales: ['de', 'en'] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: light.brand }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -5,6 +5,9 @@ jest.mock('expo-secure-store', () => require('./fakes/secure-store'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-crypto', () => require('./fakes/crypto'));
 jest.mock('expo-file-system', () => require('./fakes/file-system'));
+jest.mock('expo-image-picker', () => require('./fakes/pickers').imagePicker);
+jest.mock('expo-document-picker', () => require('./fakes/pickers').documentPicker);
+jest.mock('react-native-compressor', () => require('./fakes/compressor'));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -28,6 +31,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(100),
   };
 });
+
+require('react-native').Image.getSize = require('./fakes/compressor').getSize;
+Object.assign(globalThis, require('./fakes/uploads'));
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -79,7 +79,11 @@ void describe('the native projects', () => {
   void test('iOS explains only the listed permissions, and allows no plain HTTP', () => {
     const explained = [...infoPlist().matchAll(/<key>NS(\w+)UsageDescription/g)];
     // The development client's; a build phase strips it from release builds.
-    assert.deepEqual(explained.map(([, name]) => name).sort(), ['LocalNetwork']);
+    assert.deepEqual(explained.map(([, name]) => name).sort(), [
+      'Camera',
+      'LocalNetwork',
+      'PhotoLibrary',
+    ]);
     assert.match(infoPlist(), /NSAllowsArbitraryLoads<\/key>\s*<false/);
   });
 

@@ -4,6 +4,9 @@ import { apiUrl } from '../device/api-url';
 /** No answer came: there is no network, or the server cannot be reached in time. */
 export class Unreachable extends Error {}
 
+/** There was a connection, but it was too slow or broke off. */
+export class Interrupted extends Unreachable {}
+
 /** The server answered, but not with what was asked for. */
 export class ServerFault extends Error {}
 
@@ -13,6 +16,13 @@ export const setOnline = (online: boolean) => useConnection.setState({ online })
 export const useOnline = () => useConnection(({ online }) => online);
 
 const deadlineSeconds = 20;
+/** An upload may take as long as it keeps moving. The server then still has to convert a photo. */
+const stallSeconds = 60;
+
+function unreachable(interrupted: boolean, cause?: unknown) {
+  setOnline(false);
+  return new (interrupted ? Interrupted : Unreachable)('The API cannot be reached', { cause });
+}
 
 /**
  * All traffic to the API goes through here, on React Native's own networking. The deadline also
@@ -32,11 +42,52 @@ export async function send<Body>(
     setOnline(true);
     return { status: response.status, body };
   } catch (cause) {
-    setOnline(false);
-    throw new Unreachable('The API cannot be reached', { cause });
+    throw unreachable(deadline.signal.aborted, cause);
   } finally {
     clearTimeout(timer);
   }
+}
+
+interface Sending {
+  headers: Record<string, string>;
+  onProgress: (share: number) => void;
+  signal: AbortSignal;
+}
+
+/** Posts a form with a file. It uses XMLHttpRequest, as `fetch` reports no progress. */
+export function sendForm(path: string, form: FormData, { headers, onProgress, signal }: Sending) {
+  type Reply = { status: number; body: string; retryAfterSeconds?: number };
+  return new Promise<Reply>((resolve, reject) => {
+    if (signal.aborted) return reject(new Error('The upload was cancelled'));
+    const request = new XMLHttpRequest();
+    const abort = () => request.abort();
+    let timer = setTimeout(abort, stallSeconds * 1000);
+    let hasMoved = false;
+
+    request.upload.onprogress = ({ loaded, total }) => {
+      clearTimeout(timer);
+      timer = setTimeout(abort, stallSeconds * 1000);
+      hasMoved ||= loaded > 0;
+      if (total > 0) onProgress(loaded / total);
+    };
+    request.onload = () => {
+      setOnline(true);
+      const retryAfterSeconds = Number(request.getResponseHeader('retry-after')) || undefined;
+      resolve({ status: request.status, body: request.responseText, retryAfterSeconds });
+    };
+    request.onerror = () => reject(unreachable(hasMoved));
+    request.onabort = () =>
+      reject(signal.aborted ? new Error('The upload was cancelled') : unreachable(true));
+    request.onloadend = () => {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', abort);
+    };
+    signal.addEventListener('abort', abort);
+
+    request.open('POST', apiUrl() + path);
+    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+    request.send(form);
+  });
 }
 
 export const asText = (response: Response) => response.text();

@@ -9,12 +9,15 @@ import { keyboard } from '../device/keyboard';
 import { screenReader } from '../device/screen-reader';
 import { hideSplash, keepSplash } from '../device/splash';
 import { StatusBar } from '../device/status-bar';
+import { RecoverPhotos } from '../features/files/RecoverPhotos';
 import { PushBanner } from '../features/notifications/PushBanner';
 import { useLanguage } from '../language/language';
+import { OutboxProvider } from '../outbox/use-outbox';
 import { restoreSession, useSession } from '../session/session';
 import { VaultContext } from '../storage/use-vault';
 import { FailedState } from '../ui/states';
 import { PaletteContext } from '../ui/theme';
+import { jobKinds } from './job-kinds';
 import { Navigation } from './Navigation';
 import { signedInScreens, signedOutScreens } from './screens';
 import { startUp } from './start-up';
@@ -59,9 +62,12 @@ function Screens() {
         <ClientProvider key={session.customerId} value={session.client}>
           <VaultContext value={session.vault}>
             <SyncProvider>
-              <Navigation screens={signedInScreens}>
-                <PushBanner />
-              </Navigation>
+              <OutboxProvider session={session} kinds={jobKinds}>
+                <RecoverPhotos />
+                <Navigation screens={signedInScreens}>
+                  <PushBanner />
+                </Navigation>
+              </OutboxProvider>
             </SyncProvider>
           </VaultContext>
         </ClientProvider>

@@ -1,6 +1,6 @@
 import type { Client } from 'urql';
 import { create } from 'zustand';
-import { createCustomerClient, publicClient, request } from '../api/client';
+import { createCustomerClient, publicClient, request, type Authorise } from '../api/client';
 import { graphql } from '../api/graphql';
 import { documentViewer } from '../device/document-viewer';
 import { attempt } from '../device/result';
@@ -18,6 +18,7 @@ type Session =
       status: 'signedIn';
       customerId: string;
       client: Client;
+      authorise: Authorise;
       vault: Vault;
       close: () => StoredSignIn;
     };
@@ -41,7 +42,7 @@ async function open(stored: StoredSignIn, accessToken?: string) {
     void leave({ expired: true });
   });
   const client = createCustomerClient(authorise);
-  become({ status: 'signedIn', customerId: stored.customerId, client, vault, close });
+  become({ status: 'signedIn', customerId: stored.customerId, client, authorise, vault, close });
 }
 
 async function leave({ expired }: { expired: boolean }) {

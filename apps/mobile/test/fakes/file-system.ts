@@ -90,6 +90,10 @@ export class File extends Entry {
     this.mustExist();
     return new Uint8Array(disk.files.get(this.path));
   }
+  open() {
+    this.mustExist();
+    return { readBytes: async (length) => (await this.bytes()).slice(0, length), close() {} };
+  }
   async write(content) {
     this.mustHaveParent();
     if (disk.full) throw new Error('No space left on device');

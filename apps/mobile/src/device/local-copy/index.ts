@@ -1,0 +1,21 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { randomUUID } from '../random';
+import { attempt } from '../result';
+import type { LocalCopies } from './types';
+
+const folder = () => new Directory(Paths.cache, 'attachment-copies');
+
+export const localCopies: LocalCopies = {
+  async make(content, mime) {
+    folder().create({ idempotent: true });
+    const file = new File(folder(), `${randomUUID()}.${mime.split('/')[1] ?? 'bin'}`);
+    await file.write(content);
+    return {
+      uri: file.uri,
+      // React Native streams a part that is described like this, whatever its types say.
+      formPart: { uri: file.uri, name: 'file', type: mime } as unknown as Blob,
+      remove: () => void attempt(() => file.delete()),
+    };
+  },
+  removeAll: () => attempt(() => folder().delete()),
+};

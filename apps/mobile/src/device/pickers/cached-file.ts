@@ -1,0 +1,27 @@
+import { File, Paths } from 'expo-file-system';
+import { attempt } from '../result';
+import type { PickedFile } from './types';
+
+/** A file that a native library has put into the app's cache. */
+export function cachedFile(uri: string, name?: string | null): PickedFile {
+  const file = new File(uri);
+  return {
+    uri,
+    name: name ?? undefined,
+    // The pickers do not always tell.
+    size: file.size,
+    async read(length) {
+      if (length === undefined) return file.bytes();
+      const handle = file.open();
+      try {
+        return await handle.readBytes(Math.min(length, file.size));
+      } finally {
+        handle.close();
+      }
+    },
+    release() {
+      // Never the customer's original, should a picker hand that over.
+      if (file.uri.startsWith(Paths.cache.uri)) void attempt(() => file.delete());
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { DeviceResult } from '../result';
+import type { Bytes } from '../sealed-storage/types';
+
+/** A file as a picker hands it over. Its name and declared type say little about its content. */
+export interface PickedFile {
+  uri: string;
+  name: string | undefined;
+  size: number;
+  /** Reads the first bytes, or all of them. Throws if the file cannot be read. */
+  read(length?: number): Promise<Bytes>;
+  /** Removes the picker's readable copy. */
+  release(): void;
+}
+
+export type Source = 'camera' | 'photos' | 'files';
+
+export interface Pickers {
+  pick(source: Source, options: { most: number }): Promise<DeviceResult<PickedFile[]>>;
+  /** The photos for which Android ended the app while the camera was open. It gives them once. */
+  recover(): Promise<PickedFile[]>;
+  /** For the launch, after `recover`: removes the copies that a crash left behind. */
+  removeCopies(): Promise<unknown>;
+}

@@ -1,0 +1,107 @@
+import { fileRules, inMegabytes } from '@insurance/domain/file-rules';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useId } from 'react';
+import type { FieldError } from 'react-hook-form';
+import { useFormats } from '../../language/language';
+import { Button } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { Field } from '../../ui/forms/Field';
+import { Notice } from '../../ui/Notice';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { FileRow } from './FileRow';
+import { useOpenFile } from './open-file';
+import { useFileProblem, useFileTexts } from './texts';
+import { useAttachments, useIsAttaching, type AttachmentProps } from './use-attachments';
+
+const sources = [
+  ['camera', Camera],
+  ['photos', Images],
+  ['files', Paperclip],
+] as const;
+
+/** The files of a draft, and the buttons that add more. */
+export function Attachments({
+  showsButtons = true,
+  ...props
+}: AttachmentProps & { showsButtons?: boolean }) {
+  const { place, files, max } = props;
+  const t = useFileTexts();
+  const problemText = useFileProblem();
+  const format = useFormats();
+  const open = useOpenFile();
+  const { pick, remove, refused, dismiss, trouble } = useAttachments(props);
+  const isAttaching = useIsAttaching(place);
+  const isFull = files.length >= max;
+  if (!showsButtons && !isAttaching && files.length === 0) return null;
+
+  return (
+    <Stack gap="s">
+      {files.length + refused.length > 0 && (
+        <RowGroup>
+          {files.map((file) => (
+            <FileRow
+              key={file.id}
+              name={file.name}
+              mime={file.mime}
+              localId={file.id}
+              detail={format.fileSize(file.size)}
+              onOpen={() => open.local(file)}
+              onRemove={() => remove(file)}
+            />
+          ))}
+          {refused.map((one, index) => (
+            <FileRow
+              key={index}
+              name={one.name}
+              detail={t('notAdded')}
+              problem={problemText(one.problem)}
+              onRemove={() => dismiss(one)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {isAttaching && <Notice tone="neutral" text={t('preparing')} />}
+      {trouble && <Notice tone="warning" text={t(trouble)} />}
+      {showsButtons && isFull && (
+        <Text size="small" colour="muted">
+          {t('full', { count: max })}
+        </Text>
+      )}
+      {showsButtons && !isFull && (
+        <Row gap="s" wrap>
+          {sources.map(([source, glyph]) => (
+            <Button
+              key={source}
+              kind="secondary"
+              grow
+              glyph={glyph}
+              label={t(source)}
+              disabled={isAttaching}
+              onPress={() => pick(source)}
+            />
+          ))}
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+interface FieldProps extends AttachmentProps {
+  label?: string;
+  error?: FieldError;
+}
+
+/** Hold back the form's Next or Send while `useIsAttaching(place)`. */
+export function AttachmentField({ label, error, ...props }: FieldProps) {
+  const t = useFileTexts();
+  const id = useId();
+  const hint = t('rules', { count: props.max, megabytes: inMegabytes(fileRules.maxBytes) });
+  return (
+    <Field id={id} label={label ?? t('attachments')} hint={hint} error={error}>
+      <Attachments {...props} />
+    </Field>
+  );
+}

@@ -1,0 +1,124 @@
+import { toProblemCode } from '@insurance/domain/problems';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { useOnline } from '../../api/transport';
+import { useFormats } from '../../language/language';
+import {
+  fileGone,
+  fileStatus,
+  isChangeable,
+  jobProgress,
+  jobStatus,
+  type Job,
+  type JobFile,
+} from '../../outbox/job';
+import { useOutbox } from '../../outbox/use-outbox';
+import { Button } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { useProblemTexts } from '../../ui/forms/texts';
+import { Notice } from '../../ui/Notice';
+import { Row, Stack } from '../../ui/Stack';
+import { FileRow } from './FileRow';
+import { useOpenFile } from './open-file';
+import { percent, ProgressBar } from './ProgressBar';
+import { useFileProblem, useFileTexts } from './texts';
+
+const statusColours = {
+  queued: 'muted',
+  uploading: 'muted',
+  done: 'successText',
+  failed: 'dangerText',
+} as const;
+
+function QueuedFile({ job, file, canRemove }: { job: Job; file: JobFile; canRemove: boolean }) {
+  const t = useFileTexts();
+  const problemText = useFileProblem();
+  const format = useFormats();
+  const outbox = useOutbox();
+  const open = useOpenFile();
+  const status = fileStatus(file);
+  const state = t(status, { percent: percent(file.progress ?? 0) });
+  const isHere = file.problem !== fileGone && job.result === undefined;
+  return (
+    <FileRow
+      name={file.name}
+      mime={file.mime}
+      localId={isHere ? file.id : undefined}
+      detail={`${state} · ${format.fileSize(file.size)}`}
+      detailColour={statusColours[status]}
+      problem={file.problem && problemText(file.problem)}
+      onOpen={isHere ? () => open.local(file) : undefined}
+      onRemove={
+        canRemove && status === 'failed' ? () => outbox.removeFile(job.id, file.id) : undefined
+      }
+    />
+  );
+}
+
+function Status({ job }: { job: Job }) {
+  const t = useFileTexts();
+  const problems = useProblemTexts();
+  const online = useOnline();
+  const status = jobStatus(job);
+  const [problem] = job.problems;
+  if (status === 'sent') return null;
+  if (status === 'refused') {
+    const cause = problem ? problems(toProblemCode(problem.code)) : t('fileRefused');
+    return <Notice tone="danger" text={t('refused', { cause })} />;
+  }
+  if (!online) return <Notice tone="warning" glyph={Clock} text={t('waitingForNetwork')} />;
+  if (status === 'retrying') return <Notice tone="warning" text={t('retrying')} />;
+  return <Notice tone="neutral" glyph={Clock} text={t('sending')} />;
+}
+
+interface Props {
+  job: Job;
+  /** Calls the outbox's `returnToDraft`. Offered while the job can be taken back. */
+  onEdit?: () => unknown;
+  /** For a job that makes no sense without a file. */
+  needsFile?: boolean;
+}
+
+/** A job in the outbox: whether it has left, each of its files, and what can be done about it. */
+export function JobProgress({ job, onEdit, needsFile }: Props) {
+  const t = useFileTexts();
+  const outbox = useOutbox();
+  const online = useOnline();
+  const [isAsking, setAsking] = useState(false);
+  const status = jobStatus(job);
+  const canChange = isChangeable(job);
+  const canRemove = canChange && !(needsFile && job.files.length === 1);
+  const hasFailed = status === 'retrying' || status === 'refused';
+
+  return (
+    <Stack gap="s">
+      {job.files.length > 0 && (
+        <RowGroup>
+          {job.files.map((file) => (
+            <QueuedFile key={file.id} job={job} file={file} canRemove={canRemove} />
+          ))}
+        </RowGroup>
+      )}
+      {job.files.length > 0 && status === 'sending' && (
+        <ProgressBar label={t('progress')} share={jobProgress(job)} />
+      )}
+      <Status job={job} />
+      {isAsking && canChange ? (
+        <Notice tone="warning" text={t('discardQuestion')}>
+          <Button kind="secondary" label={t('discardNow')} onPress={() => outbox.discard(job.id)} />
+          <Button kind="quiet" label={t('keep')} onPress={() => setAsking(false)} />
+        </Notice>
+      ) : (
+        <Row gap="s" wrap>
+          {hasFailed && online && (
+            <Button kind="secondary" grow label={t('retry')} onPress={() => outbox.retry(job.id)} />
+          )}
+          {canChange && onEdit && <Button kind="quiet" grow label={t('edit')} onPress={onEdit} />}
+          {canChange && (
+            <Button kind="quiet" grow label={t('discard')} onPress={() => setAsking(true)} />
+          )}
+        </Row>
+      )}
+    </Stack>
+  );
+}

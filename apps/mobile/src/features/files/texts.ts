@@ -1,0 +1,91 @@
+import { toProblemCode } from '@insurance/domain/problems';
+import { defineTexts } from '../../language/define-texts';
+import { fileGone } from '../../outbox/job';
+import { useProblemTexts } from '../../ui/forms/texts';
+
+export const useFileTexts = defineTexts('files', {
+  en: {
+    attachments: 'Photos and files',
+    rules:
+      'Up to {{count}}: PDF, JPEG, PNG or HEIC, {{megabytes}} MB each. We make large photos smaller.',
+    full: 'You can send up to {{count}} files at once.',
+    camera: 'Take photo',
+    photos: 'Choose photos',
+    files: 'Choose files',
+    photo: 'Photo',
+    preparing: 'Preparing your files…',
+    remove: 'Remove {{name}}',
+    notAdded: 'Not added',
+    cameraDenied: 'The app may not use the camera. Allow it in your settings, or choose a photo.',
+    pickerUnavailable: 'That did not open on this device. Please try one of the other ways.',
+    FILE_UNREADABLE: 'We could not read this file. Please choose it again.',
+    DEVICE_FULL: 'There is no room for this file on your device. Please free some space.',
+    FILE_GONE: 'This file is no longer on your device. Please remove it here and add it again.',
+    queued: 'Queued',
+    uploading: 'Uploading, {{percent}}%',
+    done: 'Done',
+    failed: 'Failed',
+    progress: 'Upload',
+    sending: 'Not sent yet. Sending…',
+    waitingForNetwork: 'Not sent yet. It goes out by itself when the app is online again.',
+    retrying: 'Not sent yet. That did not work, so we will try again shortly.',
+    refused: 'Not sent. {{cause}}',
+    fileRefused: 'One of the files cannot go. The rest is kept.',
+    retry: 'Retry',
+    edit: 'Edit',
+    discard: 'Discard',
+    discardQuestion: 'Discard this without sending it?',
+    discardNow: 'Yes, discard',
+    keep: 'Keep',
+  },
+  de: {
+    attachments: 'Fotos und Dateien',
+    rules:
+      'Bis zu {{count}}: PDF, JPEG, PNG oder HEIC, je {{megabytes}} MB. Große Fotos verkleinern wir.',
+    full: 'Sie können bis zu {{count}} Dateien auf einmal senden.',
+    camera: 'Foto aufnehmen',
+    photos: 'Fotos wählen',
+    files: 'Dateien wählen',
+    photo: 'Foto',
+    preparing: 'Ihre Dateien werden vorbereitet …',
+    remove: '{{name}} entfernen',
+    notAdded: 'Nicht hinzugefügt',
+    cameraDenied:
+      'Die App darf die Kamera nicht nutzen. Erlauben Sie es in den Einstellungen oder wählen Sie ein Foto.',
+    pickerUnavailable:
+      'Das ließ sich auf diesem Gerät nicht öffnen. Bitte wählen Sie einen anderen Weg.',
+    FILE_UNREADABLE: 'Wir konnten diese Datei nicht lesen. Bitte wählen Sie sie erneut aus.',
+    DEVICE_FULL: 'Auf Ihrem Gerät ist kein Platz für diese Datei. Bitte geben Sie Speicher frei.',
+    FILE_GONE:
+      'Diese Datei ist nicht mehr auf Ihrem Gerät. Bitte entfernen Sie sie hier und fügen Sie sie erneut hinzu.',
+    queued: 'Wartet',
+    uploading: 'Wird übertragen, {{percent}} %',
+    done: 'Übertragen',
+    failed: 'Fehlgeschlagen',
+    progress: 'Übertragung',
+    sending: 'Noch nicht gesendet. Wird gesendet …',
+    waitingForNetwork:
+      'Noch nicht gesendet. Es geht von selbst hinaus, sobald die App wieder online ist.',
+    retrying: 'Noch nicht gesendet. Das hat nicht geklappt; wir versuchen es gleich erneut.',
+    refused: 'Nicht gesendet. {{cause}}',
+    fileRefused: 'Eine der Dateien lässt sich nicht senden. Alles andere bleibt erhalten.',
+    retry: 'Erneut versuchen',
+    edit: 'Bearbeiten',
+    discard: 'Verwerfen',
+    discardQuestion: 'Möchten Sie das verwerfen, ohne es zu senden?',
+    discardNow: 'Ja, verwerfen',
+    keep: 'Behalten',
+  },
+});
+
+const deviceProblems = ['FILE_UNREADABLE', 'DEVICE_FULL', fileGone] as const;
+
+/** Words the cause for which the app or the server refused a file. */
+export function useFileProblem() {
+  const t = useFileTexts();
+  const problems = useProblemTexts();
+  return (code: string) => {
+    const own = deviceProblems.find((known) => known === code);
+    return own ? t(own) : problems(toProblemCode(code));
+  };
+}

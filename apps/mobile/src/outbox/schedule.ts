@@ -1,0 +1,76 @@
+import { fileGone, type Job, type JobFile, type Tries } from './job';
+
+export const pace = {
+  uploadsAtOnce: 2,
+  firstWaitSeconds: 2,
+  longestWaitSeconds: 300,
+  /** A job that has failed this often no longer holds up its lane. */
+  failuresBeforeOvertaking: 3,
+};
+
+/** Uploading one of a job's files or, without `fileId`, submitting the job. */
+export interface Step {
+  jobId: string;
+  fileId?: string;
+}
+
+// A file that is gone from the device may have arrived all the same, from another browser tab or
+// without its reply, so the server is asked before the customer is.
+const mayBeOnServer = (file: JobFile) => file.uploaded || (file.problem === fileGone && !file.lost);
+
+const isReadyToSubmit = (job: Job) =>
+  job.result === undefined && job.problems.length === 0 && job.files.every(mayBeOnServer);
+
+const holdsUp = (earlier: Job, job: Job) =>
+  job.lane !== undefined &&
+  earlier.lane === job.lane &&
+  isReadyToSubmit(earlier) &&
+  (earlier.tries?.failures ?? 0) < pace.failuresBeforeOvertaking;
+
+/** What to start now, given the jobs oldest first, and when a waiting step is due. */
+export function plan(jobs: readonly Job[], now: number): { steps: Step[]; wakeAt?: number } {
+  const steps: Step[] = [];
+  let wakeAt: number | undefined;
+  function isDue({ tries }: { tries?: Tries }) {
+    if (!tries || tries.notBefore <= now) return true;
+    wakeAt = Math.min(wakeAt ?? Infinity, tries.notBefore);
+    return false;
+  }
+
+  const uploading = jobs.flatMap(({ files }) => files).filter((f) => f.progress !== undefined);
+  const uploads = jobs
+    .filter((job) => job.problems.length === 0)
+    .flatMap(({ id, files }) =>
+      files
+        .filter((file) => !file.uploaded && !file.problem && file.progress === undefined)
+        .filter(isDue)
+        .map((file) => ({ jobId: id, fileId: file.id, failures: file.tries?.failures ?? 0 })),
+    )
+    // A file that keeps failing must not keep the others from their turn.
+    .sort((one, other) => one.failures - other.failures)
+    .slice(0, Math.max(0, pace.uploadsAtOnce - uploading.length));
+  steps.push(...uploads.map(({ jobId, fileId }) => ({ jobId, fileId })));
+
+  jobs.forEach((job, index) => {
+    if (job.submitting || !isReadyToSubmit(job)) return;
+    if (jobs.slice(0, index).some((earlier) => holdsUp(earlier, job))) return;
+    if (isDue(job)) steps.push({ jobId: job.id });
+  });
+  return { steps, wakeAt };
+}
+
+/** A step that did not get through, and may on another try. */
+export interface Setback {
+  /** There was no network, which says nothing about the step. */
+  offline?: boolean;
+  retryAfterSeconds?: number | null;
+}
+
+/** Each failure doubles the wait, of which half is left to chance so that phones spread out. */
+export function backOff(tries: Tries | undefined, setback: Setback, now: number, random: number) {
+  const before = tries?.failures ?? 0;
+  if (setback.offline) return { failures: before, notBefore: now + 1000 };
+  const ceiling = Math.min(pace.firstWaitSeconds * 2 ** before, pace.longestWaitSeconds);
+  const seconds = Math.max((ceiling * (1 + random)) / 2, setback.retryAfterSeconds ?? 0);
+  return { failures: before + 1, notBefore: now + seconds * 1000 };
+}
