@@ -18,6 +18,8 @@ export type Routes = {
   NewClaim: { contractId?: string; draftId?: string } | undefined;
   AddInformation: { claimId: string };
   Thread: { id: string };
+  SendDocument: undefined;
+  Outgoing: { id: string };
   NewMessage: { contractId?: string } | undefined;
 };
 

@@ -5,4 +5,6 @@ export { RegisterScreen } from '../features/access/RegisterScreen';
 export { SignInScreen } from '../features/access/SignInScreen';
 export { ContractScreen } from '../features/contracts/ContractScreen';
 export { NewMessageScreen } from '../features/inbox/NewMessageScreen';
+export { OutgoingScreen } from '../features/inbox/OutgoingScreen';
+export { SendDocumentScreen } from '../features/inbox/SendDocumentScreen';
 export { ThreadScreen } from '../features/inbox/ThreadScreen';

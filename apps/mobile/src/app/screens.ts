@@ -24,5 +24,7 @@ export const signedInScreens: StackScreen[] = [
   { name: 'Tabs', path: '', component: Tabs },
   { name: 'Contract', path: 'contracts/:id', component: later('ContractScreen') },
   { name: 'NewMessage', path: 'inbox/new', component: later('NewMessageScreen') },
+  { name: 'SendDocument', path: 'inbox/send-document', component: later('SendDocumentScreen') },
+  { name: 'Outgoing', path: 'inbox/outgoing/:id', component: later('OutgoingScreen') },
   { name: 'Thread', path: 'inbox/:id', component: later('ThreadScreen') },
 ];

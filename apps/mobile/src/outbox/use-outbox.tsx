@@ -2,6 +2,7 @@ import { createContext, use, useEffect, useState, type PropsWithChildren } from 
 import { useStore } from 'zustand';
 import { useSync } from '../api/sync';
 import { useConnection } from '../api/transport';
+import { askBeforeClosing } from '../device/closing';
 import { onForeground } from '../device/foreground';
 import type { Job, JobKind } from './job';
 import type { Outbox } from './runner';
@@ -33,6 +34,10 @@ export function OutboxProvider({ session, kinds, children }: Props) {
     ];
     return () => stops.forEach((stop) => stop());
   }, [outbox, refresh]);
+
+  const hasUnsent = useStore(outbox.state, (state) => state.jobs.length > sentCount(state));
+  const isAtRisk = hasUnsent && !session.vault.lasting;
+  useEffect(() => (isAtRisk ? askBeforeClosing() : undefined), [isAtRisk]);
 
   return <OutboxContext value={outbox}>{children}</OutboxContext>;
 }

@@ -13,6 +13,7 @@ import {
   type JobFile,
 } from '../../outbox/job';
 import { useOutbox } from '../../outbox/use-outbox';
+import { useVault } from '../../storage/use-vault';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { useProblemTexts } from '../../ui/forms/texts';
@@ -60,13 +61,18 @@ function Status({ job }: { job: Job }) {
   const problems = useProblemTexts();
   const online = useOnline();
   const status = jobStatus(job);
+  const { lasting } = useVault();
   const [problem] = job.problems;
   if (status === 'sent') return null;
   if (status === 'refused') {
     const cause = problem ? problems(toProblemCode(problem.code)) : t('fileRefused');
     return <Notice tone="danger" text={t('refused', { cause })} />;
   }
-  if (!online) return <Notice tone="warning" glyph={Clock} text={t('waitingForNetwork')} />;
+  if (!online) {
+    return (
+      <Notice tone="warning" glyph={Clock} text={t(lasting ? 'waitingForNetwork' : 'keepOpen')} />
+    );
+  }
   if (status === 'retrying') return <Notice tone="warning" text={t('retrying')} />;
   return <Notice tone="neutral" glyph={Clock} text={t('sending')} />;
 }

@@ -28,6 +28,7 @@ export const useFileTexts = defineTexts('files', {
     progress: 'Upload',
     sending: 'Not sent yet. Sending…',
     waitingForNetwork: 'Not sent yet. It goes out by itself when the app is online again.',
+    keepOpen: 'Not sent yet. Keep this page open: it goes out once you are back online.',
     retrying: 'Not sent yet. That did not work, so we will try again shortly.',
     refused: 'Not sent. {{cause}}',
     fileRefused: 'One of the files cannot go. The rest is kept.',
@@ -66,6 +67,8 @@ export const useFileTexts = defineTexts('files', {
     sending: 'Noch nicht gesendet. Wird gesendet …',
     waitingForNetwork:
       'Noch nicht gesendet. Es geht von selbst hinaus, sobald die App wieder online ist.',
+    keepOpen:
+      'Noch nicht gesendet. Lassen Sie diese Seite offen: Es geht hinaus, sobald Sie wieder online sind.',
     retrying: 'Noch nicht gesendet. Das hat nicht geklappt; wir versuchen es gleich erneut.',
     refused: 'Nicht gesendet. {{cause}}',
     fileRefused: 'Eine der Dateien lässt sich nicht senden. Alles andere bleibt erhalten.',

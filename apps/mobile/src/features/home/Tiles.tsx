@@ -1,5 +1,6 @@
 import { radii, space } from '@insurance/tokens';
 import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
 import { Pressable } from 'react-native';
 import { scaled } from '../../device/font-scale';
 import type { Routes } from '../../routes';
@@ -25,6 +26,7 @@ const tiles: Tile[] = [
   // New cover
 
   // Documents
+  { to: 'SendDocument', glyph: FileUp, label: 'sendDocument' },
 
   // Money
 ];

@@ -1,15 +1,20 @@
+import { maxFiles } from '@insurance/domain/file-rules';
 import { sizes, space } from '@insurance/tokens';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useId } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useId, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
-import { useOnline } from '../../api/transport';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { FieldMessage, Input } from '../../ui/forms/Field';
-import { SubmitNotice } from '../../ui/forms/Submit';
+import { Notice } from '../../ui/Notice';
 import { layout } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
+import { useUiTexts } from '../../ui/texts';
 import { makeStyles } from '../../ui/theme';
+import { Attachments } from '../files';
+import { places } from './drafts';
 import { useInboxTexts } from './texts';
 import { useMessageForm } from './use-message-form';
 
@@ -26,17 +31,30 @@ export function Composer({ threadId }: { threadId: string }) {
   const t = useInboxTexts();
   const styles = useStyles();
   const id = useId();
-  const online = useOnline();
-  const form = useMessageForm({ threadId });
+  const ui = useUiTexts();
+  const [isChoosing, setChoosing] = useState(false);
+  const place = places.reply(threadId);
+  const form = useMessageForm({ place, threadId, onQueued: () => setChoosing(false) });
   const { field, fieldState } = useController({ control: form.control, name: 'body' });
-  const { ref, value, onChange } = field;
+  const { ref, onChange } = field;
+  const value = field.value ?? '';
 
   return (
     <View style={styles.bar}>
-      <Stack gap="s" style={[layout.column, layout.gutter]}>
-        <SubmitNotice failure={form.failure} />
-        <FieldMessage id={id} error={fieldState.error} />
-        <Row gap="s" style={styles.row}>
+      <Stack gap="s" style={[layout.column, layout.gutter, styles.content]}>
+        <ScrollView style={styles.files} keyboardShouldPersistTaps="handled">
+          <Attachments {...form.attachments} max={maxFiles.message} showsButtons={isChoosing} />
+        </ScrollView>
+        {form.isDeviceFull && <Notice tone="danger" text={t('deviceFull')} />}
+        <FieldMessage id={id} error={fieldState.error ?? form.attachmentError} />
+        <Row gap="xs" style={styles.row}>
+          <Button
+            kind="quiet"
+            iconOnly
+            glyph={isChoosing ? X : Paperclip}
+            label={isChoosing ? ui('close') : t('attach')}
+            onPress={() => setChoosing(!isChoosing)}
+          />
           <Input
             ref={ref}
             fieldId={id}
@@ -45,7 +63,7 @@ export function Composer({ threadId }: { threadId: string }) {
             invalid={fieldState.invalid}
             multiline
             rows={Math.min(linesFor(value), mostLines)}
-            // The field is emptied once the message is through, which would take new words with it.
+            // The field is emptied once the message is queued, which would take new words with it.
             readOnly={form.busy}
             value={value}
             onChangeText={onChange}
@@ -56,7 +74,7 @@ export function Composer({ threadId }: { threadId: string }) {
             glyph={SendHorizontal}
             label={t('send')}
             busy={form.busy}
-            disabled={!online}
+            disabled={form.isAttaching}
             onPress={form.submit}
           />
         </Row>
@@ -66,7 +84,15 @@ export function Composer({ threadId }: { threadId: string }) {
 }
 
 const useStyles = makeStyles((palette) => ({
-  bar: { paddingVertical: space.m, borderTopWidth: 1, borderColor: palette.divider },
+  bar: {
+    maxHeight: '70%',
+    paddingTop: space.xs,
+    paddingBottom: space.m,
+    borderTopWidth: 1,
+    borderColor: palette.divider,
+  },
+  content: { flexShrink: 1 },
+  files: { flexGrow: 0 },
   row: { alignItems: 'flex-end' },
   input: { flex: 1, minHeight: sizes.target, maxHeight: 160, paddingVertical: 10 },
 }));

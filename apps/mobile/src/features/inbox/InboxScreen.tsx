@@ -1,4 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useCallback } from 'react';
@@ -6,6 +7,7 @@ import { graphql } from '../../api/graphql';
 import { useSync, type Customer } from '../../api/sync';
 import { useList } from '../../api/use-list';
 import { useFormats } from '../../language/language';
+import { jobStatus } from '../../outbox/job';
 import { Button } from '../../ui/Button';
 import { LinkRow, RowGroup } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
@@ -14,6 +16,7 @@ import { Frame, TabTitle } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { useOutgoing, type Outgoing } from './outgoing';
 import { useInboxTexts } from './texts';
 
 /** Its first page is part of the start query, so the inbox opens from the cache. */
@@ -41,7 +44,41 @@ const ThreadsQuery = graphql(`
   }
 `);
 
-function ThreadRow({ thread }: { thread: Customer['threads']['nodes'][number] }) {
+function UnsentChip({ unsent }: { unsent: Outgoing[] }) {
+  const t = useInboxTexts();
+  if (unsent.length === 0) return null;
+  const isRefused = unsent.some(({ job }) => jobStatus(job) === 'refused');
+  return (
+    <Chip tone={isRefused ? 'danger' : 'warning'} label={t(isRefused ? 'needsYou' : 'notSent')} />
+  );
+}
+
+/** Unsent work whose thread is not in the list, or does not exist yet. */
+function UnsentRow({ outgoing }: { outgoing: Outgoing }) {
+  const navigation = useNavigation();
+  const { id, threadId, title } = outgoing;
+  return (
+    <RowGroup>
+      <LinkRow
+        onPress={() =>
+          navigation.navigate(threadId ? 'Thread' : 'Outgoing', { id: threadId ?? id })
+        }
+      >
+        <Text strong>{title}</Text>
+        <Row>
+          <UnsentChip unsent={[outgoing]} />
+        </Row>
+      </LinkRow>
+    </RowGroup>
+  );
+}
+
+interface ThreadRowProps {
+  thread: Customer['threads']['nodes'][number];
+  unsent: Outgoing[];
+}
+
+function ThreadRow({ thread, unsent }: ThreadRowProps) {
   const t = useInboxTexts();
   const format = useFormats();
   const navigation = useNavigation();
@@ -56,6 +93,7 @@ function ThreadRow({ thread }: { thread: Customer['threads']['nodes'][number] })
         </Text>
         <Row gap="s" wrap>
           {unread > 0 && <Chip tone="info" label={t('unread', { count: unread })} />}
+          <UnsentChip unsent={unsent.filter(({ threadId }) => threadId === id)} />
           <Text size="small" colour="muted">
             {format.recent(updatedAt)}
           </Text>
@@ -72,20 +110,45 @@ export function InboxScreen() {
   const threads = useList(ThreadsQuery, {}, ({ me }) => me.threads);
   useFocusEffect(useCallback(() => void refresh(), [refresh]));
 
+  const unsent = useOutgoing().filter(({ job }) => !job.result);
+  const unlisted = unsent.filter(
+    ({ threadId }) => !threads.items.some(({ id }) => id === threadId),
+  );
+  const items = [...unlisted.reverse(), ...threads.items];
+
   const write = () => navigation.navigate('NewMessage');
-  const action = <Button glyph={SquarePen} label={t('write')} onPress={write} />;
+  const sendDocument = () => navigation.navigate('SendDocument');
+  const actions = (
+    <Row gap="s" wrap>
+      <Button grow glyph={SquarePen} label={t('write')} onPress={write} />
+      <Button
+        grow
+        kind="secondary"
+        glyph={FileUp}
+        label={t('sendDocument')}
+        onPress={sendDocument}
+      />
+    </Row>
+  );
   return (
     <Frame inTabs>
       <List
         query={{ ...threads, refresh, failed: failed || threads.failed }}
-        items={threads.items}
-        header={<TabTitle title={t('inbox')} action={threads.items.length > 0 && action} />}
-        renderItem={(thread) => <ThreadRow thread={thread} />}
-        empty={
-          <EmptyState glyph={MessagesSquare} title={t('none')} body={t('noneBody')}>
-            {action}
-          </EmptyState>
+        items={items}
+        header={
+          <>
+            <TabTitle title={t('inbox')} />
+            {actions}
+          </>
         }
+        renderItem={(item) =>
+          'job' in item ? (
+            <UnsentRow outgoing={item} />
+          ) : (
+            <ThreadRow thread={item} unsent={unsent} />
+          )
+        }
+        empty={<EmptyState glyph={MessagesSquare} title={t('none')} body={t('noneBody')} />}
       />
     </Frame>
   );

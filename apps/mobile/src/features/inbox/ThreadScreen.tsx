@@ -2,7 +2,7 @@ import { space } from '@insurance/tokens';
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClient } from 'urql';
 import { request } from '../../api/client';
@@ -14,8 +14,10 @@ import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/Button';
 import { BackBar, Frame, layout, ScreenTitle } from '../../ui/Screen';
 import { EmptyState, QueryStatus } from '../../ui/states';
-import { Bubble } from './Bubble';
+import { Bubble, UnsentBubble, type Message } from './Bubble';
 import { Composer } from './Composer';
+import { places, useReturnToDraft } from './drafts';
+import { useOutgoing, type Outgoing } from './outgoing';
 import { useInboxTexts } from './texts';
 
 const ThreadQuery = graphql(`
@@ -33,6 +35,16 @@ const ThreadQuery = graphql(`
             authorName
             body
             sentAt
+            attachments {
+              id
+              name
+              mime
+              sizeBytes
+            }
+            receipt {
+              category
+              contractNumber
+            }
           }
           pageInfo {
             hasNextPage
@@ -66,6 +78,25 @@ function useMarkRead(messageId: string | undefined) {
   }, [client, messageId, isFocused, refresh]);
 }
 
+/** The thread's messages, oldest first, and then the replies that it does not show yet. */
+function useEntries(threadId: string, newestFirst: readonly Message[]) {
+  const newestAt = newestFirst[0]?.sentAt ?? '';
+  const replies = useOutgoing()
+    .filter((outgoing) => outgoing.threadId === threadId)
+    .flatMap((outgoing): (Message | Outgoing)[] => {
+      const { id, text: body, job } = outgoing;
+      if (newestFirst.some((message) => message.id === id)) return [];
+      if (!job.result) return [outgoing];
+      const { sentAt } = job.result;
+      if (sentAt <= newestAt) return [];
+      const attachments = job.files.map((file) => ({ ...file, sizeBytes: file.size }));
+      return [
+        { id, body, sentAt, attachments, sender: 'CUSTOMER', authorName: null, receipt: null },
+      ];
+    });
+  return [...[...newestFirst].reverse(), ...replies];
+}
+
 export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
   const { id } = route.params;
   const t = useInboxTexts();
@@ -74,10 +105,20 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
   useRefreshWithSync(messages.refresh);
   useMarkRead(thread?.unread ? messages.items[0]?.id : undefined);
 
+  const entries = useEntries(id, messages.items);
+
+  const returnToDraft = useReturnToDraft();
+  // The composer reads its draft when it mounts.
+  const [edits, setEdits] = useState(0);
+  async function edit({ job }: Outgoing) {
+    if (await returnToDraft(job, places.reply(id), 'body')) setEdits((count) => count + 1);
+  }
+
   // Whoever has just written wants to see it, however far back they had scrolled.
-  const list = useRef<FlashListRef<(typeof messages.items)[number]>>(null);
-  const [newest] = messages.items;
-  const ownNewestId = newest?.sender === 'CUSTOMER' ? newest.id : undefined;
+  const list = useRef<FlashListRef<Message | Outgoing>>(null);
+  const newest = entries.at(-1);
+  const isOwn = newest && ('job' in newest || newest.sender === 'CUSTOMER');
+  const ownNewestId = isOwn ? newest.id : undefined;
   useEffect(() => {
     if (ownNewestId) list.current?.scrollToEnd({ animated: false });
   }, [ownNewestId]);
@@ -98,15 +139,19 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
             <EmptyState glyph={MessagesSquare} title={t('gone')} body={t('goneBody')} />
           )}
         </View>
-        {thread && (
+        {(thread ?? entries.length > 0) && (
           <>
             <FlashList
               ref={list}
-              data={[...messages.items].reverse()}
+              data={entries}
               keyExtractor={(message) => message.id}
               renderItem={({ item }) => (
                 <View style={column}>
-                  <Bubble message={item} />
+                  {'job' in item ? (
+                    <UnsentBubble key={item.id} outgoing={item} onEdit={() => edit(item)} />
+                  ) : (
+                    <Bubble message={item} />
+                  )}
                 </View>
               )}
               ListHeaderComponent={
@@ -121,7 +166,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
               keyboardDismissMode="interactive"
               tabIndex={0}
             />
-            <Composer threadId={id} />
+            <Composer key={edits} threadId={id} />
           </>
         )}
       </keyboard.AvoidingView>

@@ -1,22 +1,40 @@
-import { useSession } from '../../session/session';
+import { localFile, type Job, type LocalFile } from '../../outbox/job';
+import { useOutbox } from '../../outbox/use-outbox';
+import { useVault } from '../../storage/use-vault';
 
-interface Draft {
-  subject: string;
-  body: string;
+export interface WithFiles {
+  files: LocalFile[];
+  attachmentIds: string[];
 }
+export const noFiles: WithFiles = { files: [], attachmentIds: [] };
 
-/**
- * What was typed and not yet sent, by conversation. It waits through leaving the screen and
- * through an expired sign-in, and goes when the customer signs out or another signs in.
- */
-export const drafts = new Map<string, Draft>();
+export const places = {
+  reply: (threadId: string) => `message/${threadId}`,
+  newMessage: (contractId = 'any') => `message/new/${contractId}`,
+  document: 'document',
+};
 
-let owner: string | undefined;
-function follow(session: ReturnType<typeof useSession.getState>) {
-  if (session.status === 'signedOut' && session.expired) return;
-  const customerId = session.status === 'signedIn' ? session.customerId : undefined;
-  if (customerId !== owner) drafts.clear();
-  owner = customerId;
+/** The vault record behind `useDraft(place)`. */
+export const recordOf = (place: string) => `draft/${place}`;
+
+type Draft = Partial<WithFiles> & Record<string, unknown>;
+
+/** Takes a job back into the form at `place`. What was written there since is kept as well. */
+export function useReturnToDraft() {
+  const outbox = useOutbox();
+  const { work } = useVault();
+  return (job: Job<object>, place: string, textField: 'body' | 'note') =>
+    outbox.returnToDraft(job.id, () => {
+      const since = work.get<Draft>(recordOf(place)) ?? {};
+      const given: Draft = Object.fromEntries(
+        Object.entries(job.input).map(([name, value]) => [name, value ?? '']),
+      );
+      const files = [...job.files.map(localFile), ...(since.files ?? [])];
+      return work.set(recordOf(place), {
+        ...given,
+        [textField]: [given[textField], since[textField]].filter(Boolean).join('\n\n'),
+        files,
+        attachmentIds: files.map(({ id }) => id),
+      });
+    });
 }
-follow(useSession.getState());
-useSession.subscribe(follow);

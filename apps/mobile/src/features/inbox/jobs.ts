@@ -8,6 +8,7 @@ const SendMessage = graphql(`
       message {
         id
         threadId
+        sentAt
       }
       problems {
         code
@@ -24,6 +25,7 @@ const SendDocument = graphql(`
       message {
         id
         threadId
+        sentAt
       }
       problems {
         code
@@ -34,21 +36,22 @@ const SendDocument = graphql(`
   }
 `);
 
-export interface MessageInput {
+interface MessageInput {
   /** Left out for a new conversation. */
   threadId?: string;
   subject: string | null;
   body: string;
 }
 
-export interface DocumentInput {
+interface DocumentInput {
   category: DocumentCategory;
   contractId: string | null;
   note: string | null;
 }
 
-export interface Delivered {
+interface Delivered {
   threadId: string;
+  sentAt: string;
 }
 
 export const messageJob = defineJob<MessageInput, Delivered>({

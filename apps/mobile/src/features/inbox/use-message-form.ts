@@ -1,65 +1,25 @@
-import { messageForm } from '@insurance/domain/inbox-forms';
-import { useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
-import { useClient } from 'urql';
-import { request } from '../../api/client';
-import { graphql } from '../../api/graphql';
-import { useSync } from '../../api/sync';
-import { useWriteId } from '../../api/use-write-id';
-import { push } from '../../device/push';
-import { useForm } from '../../ui/forms/use-form';
-import { drafts } from './drafts';
-
-const SendMessage = graphql(`
-  mutation SendMessage($input: SendMessageInput!) {
-    sendMessage(input: $input) {
-      message {
-        id
-        threadId
-      }
-      problems {
-        code
-        path
-        retryAfterSeconds
-      }
-    }
-  }
-`);
+import { messageWithFilesForm } from '@insurance/domain/inbox-forms';
+import { track } from '../../analytics';
+import { messageJob } from './jobs';
+import { useOutboxForm } from './use-outbox-form';
 
 interface Options {
+  place: string;
   /** Left out for a new conversation. */
   threadId?: string;
   subject?: string;
-  onSent?: (threadId: string) => void;
+  onQueued: (jobId: string) => void;
 }
 
-export function useMessageForm({ threadId, subject = '', onSent }: Options) {
-  const client = useClient();
-  const sync = useSync();
-  const writeId = useWriteId();
-  const draftKey = threadId ?? `new ${subject}`;
-  const blank = { subject, body: '' };
-
-  const form = useForm(messageForm, drafts.get(draftKey) ?? blank, async (values, { reset }) => {
-    const input = { ...values, threadId, id: writeId.idFor(values) };
-    const { message, problems } = (await request(client, SendMessage, { input })).sendMessage;
-    if (message) {
-      writeId.done();
-      drafts.delete(draftKey);
-      reset(blank);
-      void sync.refresh();
-      onSent?.(message.threadId);
-      // Now that an answer is awaited, the reason for the question is plain.
-      void push.askPermission();
-    }
-    return problems;
+export const useMessageForm = ({ place, threadId, subject = '', onQueued }: Options) =>
+  useOutboxForm({
+    place,
+    schema: messageWithFilesForm,
+    blank: { subject, body: '' },
+    kind: messageJob,
+    toInput: (values) => ({ threadId, subject: values.subject, body: values.body ?? '' }),
+    onQueued(jobId) {
+      track('message_sent');
+      onQueued(jobId);
+    },
   });
-
-  const typed = useWatch({ control: form.control });
-  useEffect(() => {
-    if (typed.body) drafts.set(draftKey, { subject: typed.subject ?? '', body: typed.body });
-    else drafts.delete(draftKey);
-  }, [draftKey, typed.subject, typed.body]);
-
-  return form;
-}

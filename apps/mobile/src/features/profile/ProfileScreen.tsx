@@ -1,14 +1,13 @@
 import { addressLines } from '@insurance/domain/address';
 import { languages } from '@insurance/domain/formats';
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useSync, type Customer } from '../../api/sync';
 import { languageNames, setLanguage, useFormats, useLanguage } from '../../language/language';
 import { signOut } from '../../session/session';
-import { Button } from '../../ui/Button';
 import { FactRow, RowGroup, Section } from '../../ui/Card';
 import { RadioGroup } from '../../ui/Choice';
 import { TabScreen } from '../../ui/Screen';
 import { Loaded } from '../../ui/states';
+import { SignOutButton } from '../unsent-work';
 import { useProfileTexts } from './texts';
 
 function Details({ customer }: { customer: Customer }) {
@@ -43,7 +42,7 @@ export function ProfileScreen() {
           onChange={setLanguage}
         />
       </Section>
-      <Button kind="secondary" glyph={LogOut} label={t('signOut')} onPress={signOut} />
+      <SignOutButton label={t('signOut')} onPress={signOut} />
     </TabScreen>
   );
 }

@@ -1,0 +1,7 @@
+import type { AskBeforeClosing } from './types';
+
+export const askBeforeClosing: AskBeforeClosing = () => {
+  const ask = (event: Event) => event.preventDefault();
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
+};

@@ -1,0 +1,2 @@
+/** Has a browser ask before the page is closed. Gives the function that stops it. */
+export type AskBeforeClosing = () => () => void;

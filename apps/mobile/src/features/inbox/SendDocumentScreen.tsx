@@ -1,0 +1,60 @@
+import { sendDocumentForm } from '@insurance/domain/document-forms';
+import { documentCategories } from '@insurance/domain/document-rules';
+import { maxFiles } from '@insurance/domain/file-rules';
+import { track } from '../../analytics';
+import { useSync } from '../../api/sync';
+import type { ScreenProps } from '../../routes';
+import { RadioField } from '../../ui/forms/ChoiceFields';
+import { TextField } from '../../ui/forms/TextField';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useContractName } from '../contracts';
+import { AttachmentField } from '../files';
+import { places } from './drafts';
+import { documentJob } from './jobs';
+import { SendButton } from './SendButton';
+import { useInboxTexts } from './texts';
+import { useOutboxForm } from './use-outbox-form';
+
+export function SendDocumentScreen({ navigation }: ScreenProps<'SendDocument'>) {
+  const t = useInboxTexts();
+  const customer = useSync().data;
+  const nameOf = useContractName();
+  const form = useOutboxForm({
+    place: places.document,
+    schema: sendDocumentForm,
+    blank: { category: 'PROOF', contractId: '', note: '' },
+    kind: documentJob,
+    toInput: ({ category, contractId, note }) => ({ category, contractId, note }),
+    onQueued(id) {
+      track('document_sent');
+      navigation.replace('Outgoing', { id });
+    },
+  });
+  const contracts = (customer?.contracts ?? []).map((contract) => ({
+    value: contract.id,
+    label: nameOf(contract),
+    hint: [contract.number, contract.insuredObject].filter(Boolean).join(' · '),
+  }));
+
+  return (
+    <Screen title={t('sendDocument')}>
+      {customer && <Text colour="muted">{t('to', { agency: customer.agency.name })}</Text>}
+      <AttachmentField {...form.attachments} max={maxFiles.document} error={form.attachmentError} />
+      <RadioField
+        control={form.control}
+        name="category"
+        label={t('category')}
+        options={documentCategories.map((value) => ({ value, label: t(value) }))}
+      />
+      <RadioField
+        control={form.control}
+        name="contractId"
+        label={t('contract')}
+        options={[{ value: '', label: t('noContract') }, ...contracts]}
+      />
+      <TextField control={form.control} name="note" kind="longText" label={t('note')} optional />
+      <SendButton form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useSyncExternalStore } from 'react';
+import { useAllJobs } from '../../outbox/use-outbox';
+import { useVault } from '../../storage/use-vault';
+import { useUnsentTexts } from './texts';
+
+/** A job's kind, or a draft's key, tells its sort by how it begins. The first that fits counts. */
+const sorts = [
+  ['message', /^message/],
+  ['document', /^document/],
+  ['information', /^(claim.?)?information/i],
+  ['claim', /^claim/],
+  ['statement', /^(accident.?)?statement/i],
+] as const;
+
+type Sort = (typeof sorts)[number][0] | 'other';
+const sortOf = (name: string): Sort => sorts.find(([, start]) => start.test(name))?.[0] ?? 'other';
+
+const draftPrefix = 'draft/';
+
+/** One line for each sort of job and draft that signing out would destroy. */
+export function useUnsentWork() {
+  const t = useUnsentTexts();
+  const { work } = useVault();
+  const draftKeys = useSyncExternalStore(
+    (changed) => work.subscribe(changed),
+    () => work.keys(draftPrefix).join('\n'),
+  );
+  const drafts = (draftKeys ? draftKeys.split('\n') : []).map((key) => ({
+    sort: sortOf(key.slice(draftPrefix.length)),
+    files: work.get<{ files?: unknown[] }>(key)?.files?.length ?? 0,
+  }));
+  const jobs = useAllJobs()
+    .filter(({ result }) => result === undefined)
+    .map(({ kind, files }) => ({ sort: sortOf(kind), files: files.length }));
+
+  const lines = (stage: 'waiting' | 'draft', items: typeof jobs) =>
+    [...new Set(items.map(({ sort }) => sort))].map((sort) => {
+      const alike = items.filter((item) => item.sort === sort);
+      const what = t(sort, { count: alike.length });
+      const count = alike.reduce((sum, { files }) => sum + files, 0);
+      return t(stage, { what: count > 0 ? t('withFiles', { what, count }) : what });
+    });
+  return [...lines('waiting', jobs), ...lines('draft', drafts)];
+}
