@@ -1,0 +1,73 @@
+import type { Day } from '@insurance/domain/calendar';
+import { cardValidUntil, insuredPersons } from '@insurance/domain/service-cards';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Transaction } from '../../db/database.ts';
+import type { Reader } from '../../db/reader.ts';
+import { defineRead, type Slots } from '../../db/reads.ts';
+import { refusal } from '../../refusal.ts';
+
+const healthContracts = defineRead((db, { customerId }: Slots<{ customerId: string }>) =>
+  db
+    .selectFrom('contracts')
+    .select(['id', 'number', 'product', 'status', 'coverage', 'insured_object as insuredObject'])
+    .select(['start_date as startDate', 'end_date as endDate'])
+    .select((eb) => [
+      eb.selectFrom('customers').select('name').where('id', '=', customerId).$asScalar().as('holder'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('service_cards as card')
+          .select(['card.id', 'card.number', 'insured_name as insuredName', 'link_key as linkKey'])
+          .whereRef('card.customer_id', '=', 'contracts.customer_id')
+          .whereRef('card.contract_id', '=', 'contracts.id'),
+      ).as('cards'),
+    ])
+    .where('customer_id', '=', customerId)
+    .where('kind', '=', sql.lit('HEALTH' as const))
+    .orderBy('number'),
+);
+
+/** A place for each insured person, the longest cover first. `issued` is that person's card. */
+export async function cardPlaces(read: Reader, customerId: string, today: Day) {
+  const contracts = await read.all(healthContracts, { customerId });
+  return contracts
+    .flatMap((contract) => {
+      const validUntil = cardValidUntil(today, contract);
+      if (validUntil === null) return [];
+      return insuredPersons(contract.insuredObject, contract.holder).map((insuredName) => ({
+        insuredName,
+        contract,
+        validFrom: contract.startDate,
+        validUntil,
+        issued: contract.cards.find((card) => card.insuredName === insuredName),
+      }));
+    })
+    .sort((a, b) => b.validUntil.localeCompare(a.validUntil));
+}
+
+export type CardPlace = Awaited<ReturnType<typeof cardPlaces>>[number];
+
+export async function issueCards({ db }: Transaction, customerId: string, places: CardPlace[]) {
+  await db
+    .insertInto('service_cards')
+    .values(
+      places.map(({ contract, insuredName }) => ({
+        customer_id: customerId,
+        contract_id: contract.id,
+        insured_name: insuredName,
+      })),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** A new number and a new link. Every copy of the old card then checks as not valid. */
+export async function replaceCard({ db }: Transaction, customerId: string, id: string) {
+  const { numUpdatedRows } = await db
+    .updateTable('service_cards')
+    .set({ number: sql`default`, link_key: sql`default` })
+    .where('customer_id', '=', customerId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) throw refusal('NOT_FOUND', 'id');
+}

@@ -1,0 +1,1 @@
+export { serveCardCheck } from './check.ts';
