@@ -2,6 +2,7 @@ import fastifyCookie from '@fastify/cookie';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyError } from 'fastify';
 import helmet from 'helmet';
 import { serveDownloads, serveUploads } from './features/files/index.ts';
+import { serveCardCheck } from './features/service-card/index.ts';
 import { customerApi } from './graphql/customer-api.ts';
 import { serveGraphQL } from './graphql/endpoint.ts';
 import { staffApi } from './graphql/staff-api.ts';
@@ -57,6 +58,7 @@ export async function createApp(services: Services, options: { trustedProxies: s
   serveGraphQL(app, services, staffApi);
   serveDownloads(app, services);
   await serveUploads(app, services);
+  serveCardCheck(app, services);
   await serveWebApps(app);
   return app;
 }

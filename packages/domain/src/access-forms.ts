@@ -23,7 +23,7 @@ const newPassword = password
   .regex(/\p{L}/u, refuseWith('PASSWORD_NEEDS_LETTER_AND_DIGIT'))
   .regex(/\p{Nd}/u, refuseWith('PASSWORD_NEEDS_LETTER_AND_DIGIT'));
 
-const phoneNumber = (country: string) =>
+export const phoneNumber = (country: string) =>
   requiredString(visibleLine, 40)
     .transform((typed) => parsePhoneNumberFromString(typed, country as CountryCode))
     .refine((parsed) => parsed?.isValid(), refuseWith('PHONE_INVALID'))

@@ -1,5 +1,4 @@
-import { DateTime } from 'luxon';
-import type { Day } from './calendar.ts';
+import { dateOf, toDay, type Day } from './calendar.ts';
 import type { ContractStatus } from './contracts.ts';
 import { cleanLine } from './text.ts';
 
@@ -10,7 +9,7 @@ export function insuredPersons(insuredObject: string | null, holder: string) {
 }
 
 const endOfMonth = (day: Day, months: number): Day =>
-  DateTime.fromISO(day, { zone: 'utc' }).plus({ months }).endOf('month').toFormat('yyyy-MM-dd');
+  toDay(dateOf(day).plus({ months }).endOf('month'));
 
 let horizon = { today: '', earliest: '', latest: '' };
 

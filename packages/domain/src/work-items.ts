@@ -1,4 +1,4 @@
-export const workKinds = ['MESSAGE'] as const;
+export const workKinds = ['MESSAGE', 'ASSISTANCE', 'LEGAL'] as const;
 export type WorkKind = (typeof workKinds)[number];
 
 export const workStates = ['NEEDS_ACTION', 'WAITING', 'DONE'] as const;
@@ -6,8 +6,10 @@ export type WorkState = (typeof workStates)[number];
 
 /** What a clerk may do in each state, and where it leads. The back office's buttons come from here. */
 export const workTransitions = {
-  NEEDS_ACTION: { REPLY: 'WAITING', REPLY_AND_CLOSE: 'DONE', CLOSE: 'DONE' },
-  WAITING: { REPLY: 'WAITING', REPLY_AND_CLOSE: 'DONE', CLOSE: 'DONE', REOPEN: 'NEEDS_ACTION' },
+  NEEDS_ACTION: {
+ DISPATCH: 'WAITING', MARK_CALLED: 'WAITING', REPLY: 'WAITING', REPLY_AND_CLOSE: 'DONE', CLOSE: 'DONE' },
+  WAITING: {
+ DISPATCH: 'WAITING', MARK_CALLED: 'WAITING', REPLY: 'WAITING', REPLY_AND_CLOSE: 'DONE', CLOSE: 'DONE', REOPEN: 'NEEDS_ACTION' },
   DONE: { REOPEN: 'NEEDS_ACTION' },
 } as const satisfies Record<WorkState, Record<string, WorkState>>;
 

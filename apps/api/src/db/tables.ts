@@ -14,8 +14,11 @@ import type { Desk, StaffRole } from '@insurance/domain/staff-rules';
 import type { WorkKind, WorkState } from '@insurance/domain/work-items';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 import type { AccessTables } from '../features/access/tables.ts';
+import type { AssistanceTables } from '../features/assistance/tables.ts';
+import type { LegalTables } from '../features/legal/tables.ts';
 import type { ProfileTables } from '../features/profile/tables.ts';
 import type { AuditTables } from '../features/audit/tables.ts';
+import type { ServiceCardTables } from '../features/service-card/tables.ts';
 
 /** Written as JSON text, because the driver would turn an array into a PostgreSQL array. */
 type Json<Value> = ColumnType<Value, string | undefined, string>;
@@ -25,7 +28,7 @@ interface CustomerRow {
   id: Generated<string>;
 }
 
-export interface Tables extends AccessTables, ProfileTables, AuditTables {
+export interface Tables extends LegalTables, AssistanceTables, ServiceCardTables, AccessTables, ProfileTables, AuditTables {
   installation: {
     kind: 'demo' | 'live';
     seeded: Generated<boolean>;

@@ -1,11 +1,14 @@
 import '../features/access/customer-schema.ts';
+import '../features/assistance/customer-schema.ts';
 import '../features/contracts/customer-schema.ts';
 import '../features/documents/customer-schema.ts';
 import '../features/files/customer-schema.ts';
 import '../features/inbox/customer-schema.ts';
 import '../features/insurer/customer-schema.ts';
+import '../features/legal/customer-schema.ts';
 import '../features/notifications/customer-schema.ts';
 import '../features/profile/customer-schema.ts';
+import '../features/service-card/customer-schema.ts';
 import type { SignedInCustomer } from '../db/actors.ts';
 import { confirmSignIn, identifyCustomer } from '../features/access/index.ts';
 import { builder } from './customer-builder.ts';

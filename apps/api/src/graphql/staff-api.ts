@@ -1,8 +1,10 @@
 import '../features/access/staff-schema.ts';
+import '../features/assistance/staff-schema.ts';
 import '../features/contracts/staff-schema.ts';
 import '../features/files/staff-schema.ts';
 import '../features/inbox/staff-schema.ts';
 import '../features/insurer/staff-schema.ts';
+import '../features/legal/staff-schema.ts';
 import '../features/profile/staff-schema.ts';
 import '../features/staff/staff-schema.ts';
 import '../features/work-queue/staff-schema.ts';

@@ -13,8 +13,8 @@ export function outcomeType<Caller extends Actor, Types extends SchemaTypes, Sha
   builder: Builder<Caller>,
   field: string,
   ref: ObjectRef<Types, Shape>,
+  name = `${ref.name}Outcome`,
 ) {
-  const name = `${ref.name}Outcome`;
   return forAnyCaller(builder)
     .objectRef<Outcome<Shape>>(name)
     .implement({

@@ -27,6 +27,11 @@ export class Exchange {
     return bytes.slice(0, 8).join('.');
   }
 
+  /** The address under which the caller reached this server. */
+  get origin() {
+    return `${this.#request.protocol}://${this.#request.host}`;
+  }
+
   get isBrowser() {
     return this.#request.headers.origin !== undefined;
   }

@@ -1,9 +1,8 @@
 import { knownInsurer } from '../api/insurer';
 import { useConnection } from '../api/transport';
 import { randomUUID } from '../device/random';
+import { useSettings } from '../settings/settings';
 import type { EventCall, ScreenName } from './events';
-
-const hasConsent = () => false;
 
 /** Ties a funnel's steps together. It is never stored, so no two launches can be linked. */
 let visit: string | undefined;
@@ -11,7 +10,7 @@ let visit: string | undefined;
 /** Fire and forget: nothing is queued or sent again, and a failure is nobody's concern. */
 export function track(...[event, properties]: EventCall) {
   const project = knownInsurer()?.analytics;
-  if (!project || !hasConsent() || !useConnection.getState().online) return;
+  if (!project || !useSettings.getState().analytics || !useConnection.getState().online) return;
   visit ??= randomUUID();
   const common = { token: project.token, distinct_id: visit, $insert_id: randomUUID() };
   // Not through the API's transport, which would take a failure for being offline.

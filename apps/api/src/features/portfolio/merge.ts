@@ -17,6 +17,16 @@ const detachDocuments = sql`
   where moved.former_customer_id <> moved.customer_id
     and (documents.customer_id, documents.contract_id) = (moved.former_customer_id, moved.id)`;
 
+// So do requests for help, whereas the former holder's service cards end.
+const ofMovedContract = sql`incoming_contracts moved
+  where moved.former_customer_id <> moved.customer_id
+    and (held.customer_id, held.contract_id) = (moved.former_customer_id, moved.id)`;
+const detachHelp = [
+  sql`update assistance_cases held set contract_id = null from ${ofMovedContract}`,
+  sql`update legal_requests held set contract_id = null from ${ofMovedContract}`,
+  sql`delete from service_cards held using ${ofMovedContract}`,
+];
+
 const steps = {
   agencies: [add('agencies', ['id', 'number', 'name'])],
   customers: [
@@ -26,6 +36,7 @@ const steps = {
   contracts: [
     add('contracts', ['customer_id', 'number', ...contractColumns]),
     detachDocuments,
+    ...detachHelp,
     change(
       'contracts',
       ['customer_id', ...contractColumns],

@@ -1,5 +1,6 @@
 import { codeRules, passwordRules, signInRules } from '@insurance/domain/access-rules';
 import { fileProblemTexts } from '@insurance/domain/file-texts';
+import { legalRules } from '@insurance/domain/legal-rules';
 import type { ProblemCode } from '@insurance/domain/problems';
 import { defineTexts } from '../../language/define-texts';
 
@@ -21,6 +22,10 @@ export const useProblemTexts = defineTexts<FormText>('problems', {
     ...fileProblemTexts.en,
     DATE_INVALID: 'Enter a real date, with four digits for the year.',
     DATE_IN_FUTURE: 'This date cannot be in the future.',
+    NO_MOTOR_COVER: 'This vehicle has no active motor cover today. Please call assistance.',
+    NO_LEGAL_COVER: 'You have no active legal-expenses cover today.',
+    CALLBACK_IN_PAST: 'Choose a time that is still to come.',
+    CALLBACK_TOO_LATE: `Choose a day within the next ${legalRules.daysAhead} days.`,
     IBAN_COUNTRY: 'An IBAN starts with two letters for the country, such as DE.',
     IBAN_LENGTH: 'This IBAN is too short or too long. A German one has 22 characters.',
     IBAN_INVALID: 'This IBAN has a typing mistake. Please compare it with your bank card.',
@@ -61,6 +66,10 @@ export const useProblemTexts = defineTexts<FormText>('problems', {
     ...fileProblemTexts.de,
     DATE_INVALID: 'Geben Sie ein gültiges Datum ein, das Jahr mit vier Ziffern.',
     DATE_IN_FUTURE: 'Dieses Datum darf nicht in der Zukunft liegen.',
+    NO_MOTOR_COVER: 'Für dieses Fahrzeug besteht heute kein Kfz-Schutz. Bitte rufen Sie die Pannenhilfe an.',
+    NO_LEGAL_COVER: 'Sie haben heute keinen aktiven Rechtsschutz.',
+    CALLBACK_IN_PAST: 'Wählen Sie eine Zeit, die noch vor Ihnen liegt.',
+    CALLBACK_TOO_LATE: `Wählen Sie einen Tag in den nächsten ${legalRules.daysAhead} Tagen.`,
     IBAN_COUNTRY: 'Eine IBAN beginnt mit zwei Buchstaben für das Land, etwa DE.',
     IBAN_LENGTH: 'Diese IBAN ist zu kurz oder zu lang. Eine deutsche hat 22 Zeichen.',
     IBAN_INVALID:

@@ -1,0 +1,1 @@
+export { requestAssistance } from './request-assistance.ts';

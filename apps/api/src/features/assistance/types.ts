@@ -1,0 +1,34 @@
+import { caseStatuses, roadProblems, statusOfWork } from '@insurance/domain/assistance-rules';
+import type { RowOf } from '../../db/reads.ts';
+import type { Builder } from '../../graphql/builder.ts';
+import type { caseById } from './queries.ts';
+
+export function defineAssistance(builder: Builder) {
+  const RoadProblem = builder.enumType('RoadProblem', { values: roadProblems });
+  const Status = builder.enumType('AssistanceStatus', { values: caseStatuses });
+
+  const AssistanceCase = builder.objectRef<RowOf<typeof caseById>>('AssistanceCase').implement({
+    fields: (t) => ({
+      id: t.exposeID('id'),
+      caseNumber: t.exposeString('number'),
+      status: t.field({
+        type: Status,
+        resolve: ({ cancelledAt, state }) => (cancelledAt ? 'CANCELLED' : statusOfWork[state]),
+      }),
+      problem: t.expose('problem', { type: RoadProblem }),
+      contractId: t.exposeID('contractId', { nullable: true }),
+      contractNumber: t.exposeString('contractNumber'),
+      vehicle: t.exposeString('vehicle', { nullable: true }),
+      lat: t.exposeFloat('lat', { nullable: true }),
+      lng: t.exposeFloat('lng', { nullable: true }),
+      accuracyMetres: t.exposeInt('accuracyMetres', { nullable: true }),
+      address: t.exposeString('address', { nullable: true }),
+      callbackPhone: t.exposeString('callbackPhone', { nullable: true }),
+      createdAt: t.expose('createdAt', { type: 'DateTime' }),
+      helpExpectedAt: t.expose('helpExpectedAt', { type: 'DateTime', nullable: true }),
+      cancelledAt: t.expose('cancelledAt', { type: 'DateTime', nullable: true }),
+    }),
+  });
+
+  return { AssistanceCase, RoadProblem };
+}

@@ -1,0 +1,48 @@
+import { forAnyCaller, outcome } from '../../graphql/builder.ts';
+import { builder } from '../../graphql/customer-builder.ts';
+import { page, pageArgs } from '../../graphql/pages.ts';
+import { connectionType, outcomeType } from '../../graphql/wrappers.ts';
+import { requestById, requestsOfCustomer } from './queries.ts';
+import { requestLegalAdvice } from './request-advice.ts';
+import { defineLegalRequest } from './types.ts';
+
+const LegalRequest = defineLegalRequest(forAnyCaller(builder));
+const LegalRequestConnection = connectionType(builder, LegalRequest);
+const LegalRequestOutcome = outcomeType(builder, 'legalRequest', LegalRequest);
+
+const RequestLegalAdviceInput = builder.inputType('RequestLegalAdviceInput', {
+  fields: (t) => ({
+    id: t.id({
+      required: true,
+      description: 'A UUID made by the client. The same write again returns the first result.',
+    }),
+    topic: t.string({ required: true }),
+    description: t.string({ required: true }),
+    callbackPhone: t.string({ required: true }),
+    callbackAt: t.field({ type: 'DateTime', description: 'As soon as possible, if left out.' }),
+  }),
+});
+
+builder.objectField('Customer', 'legalRequests', (t) =>
+  t.field({
+    type: LegalRequestConnection,
+    args: pageArgs(t.arg),
+    resolve: ({ customerId }, args, { read }) =>
+      page(args, (keyset) => read.all(requestsOfCustomer, { customerId, ...keyset })),
+  }),
+);
+
+builder.mutationField('requestLegalAdvice', (t) =>
+  t.field({
+    type: LegalRequestOutcome,
+    description: 'Goes to the legal desk. The agency does not learn of it.',
+    args: { input: t.arg({ type: RequestLegalAdviceInput, required: true }) },
+    resolve: (_root, { input }, context) =>
+      outcome(async () => {
+        const { customerId } = context.caller;
+        const { insurer } = context.services;
+        const id = await context.write((tx) => requestLegalAdvice(tx, { customerId, insurer }, input));
+        return context.read.one(requestById, { customerId, id });
+      }),
+  }),
+);

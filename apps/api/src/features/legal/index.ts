@@ -1,0 +1,1 @@
+export { requestLegalAdvice } from './request-advice.ts';

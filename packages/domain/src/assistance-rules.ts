@@ -1,0 +1,54 @@
+import type { Day } from './calendar.ts';
+import { isMotorCover, statusOn } from './contracts.ts';
+import type { WorkState } from './work-items.ts';
+
+export const roadProblems = ['BREAKDOWN', 'ACCIDENT', 'FLAT_TYRE', 'KEYS', 'OTHER'] as const;
+export type RoadProblem = (typeof roadProblems)[number];
+
+export const caseStatuses = ['RECEIVED', 'ON_THE_WAY', 'CLOSED', 'CANCELLED'] as const;
+export type CaseStatus = (typeof caseStatuses)[number];
+
+export const assistanceRules = {
+  addressMaxLength: 300,
+  /** The longest wait for help that the desk can announce. */
+  maxMinutes: 720,
+  /** How long a case stays in the app's list, so that a claim can still start from it. */
+  listedDays: 7,
+};
+
+/** The desk's work item is the one record of progress, so the two can never disagree. */
+export const statusOfWork = {
+  NEEDS_ACTION: 'RECEIVED',
+  WAITING: 'ON_THE_WAY',
+  DONE: 'CLOSED',
+} as const satisfies Record<WorkState, CaseStatus>;
+
+export const isOpenCase = (status: CaseStatus) => status === 'RECEIVED' || status === 'ON_THE_WAY';
+
+type Contract = Parameters<typeof statusOn>[1] & { startDate: Day };
+
+export const isInForce = (today: Day, contract: Contract) =>
+  statusOn(today, contract) === 'ACTIVE' && contract.startDate <= today;
+
+export const coversVehicle = (today: Day, contract: Contract & Parameters<typeof isMotorCover>[0]) =>
+  isMotorCover(contract) && isInForce(today, contract);
+
+/** Five decimals are about a metre. Maps read the decimal point in every language. */
+export const coordinates = (lat: number, lng: number) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+export const roadProblemNames = {
+  en: {
+    BREAKDOWN: 'Breakdown',
+    ACCIDENT: 'Accident',
+    FLAT_TYRE: 'Flat tyre',
+    KEYS: 'Keys lost or locked in',
+    OTHER: 'Something else',
+  },
+  de: {
+    BREAKDOWN: 'Panne',
+    ACCIDENT: 'Unfall',
+    FLAT_TYRE: 'Reifenpanne',
+    KEYS: 'Schlüssel verloren oder eingeschlossen',
+    OTHER: 'Etwas anderes',
+  },
+} satisfies Record<string, Record<RoadProblem, string>>;
