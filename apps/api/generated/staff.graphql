@@ -13,6 +13,31 @@ type Analytics {
   url: String!
 }
 
+type AssistanceCase {
+  accuracyMetres: Int
+  address: String
+  callbackPhone: String
+  cancelledAt: DateTime
+  caseNumber: String!
+  contractId: ID
+  contractNumber: String!
+  createdAt: DateTime!
+  helpExpectedAt: DateTime
+  id: ID!
+  lat: Float
+  lng: Float
+  problem: RoadProblem!
+  status: AssistanceStatus!
+  vehicle: String
+}
+
+enum AssistanceStatus {
+  CANCELLED
+  CLOSED
+  ON_THE_WAY
+  RECEIVED
+}
+
 type Attachment {
   customerId: ID!
   id: ID!
@@ -125,6 +150,13 @@ scalar Date
 """An instant, ISO 8601 with an offset."""
 scalar DateTime
 
+input DispatchHelpInput {
+  """From now until help is expected."""
+  minutes: Int!
+  seenVersion: Int!
+  workItemId: ID!
+}
+
 enum DocumentCategory {
   CERTIFICATE
   OTHER
@@ -150,6 +182,32 @@ type Insurer {
   """While false, codes go by post."""
   smsAvailable: Boolean!
   timeZone: String!
+}
+
+type LegalRequest {
+  """Null for "as soon as possible"."""
+  callbackAt: DateTime
+  callbackPhone: String!
+  contractNumber: String!
+  createdAt: DateTime!
+  description: String!
+  id: ID!
+
+  """The request ID to quote on the phone."""
+  number: String!
+  status: LegalStatus!
+  topic: String!
+}
+
+enum LegalStatus {
+  CALLED
+  CLOSED
+  OPEN
+}
+
+input MarkCalledInput {
+  seenVersion: Int!
+  workItemId: ID!
 }
 
 type Message {
@@ -188,6 +246,12 @@ input MoveWorkItemInput {
 }
 
 type Mutation {
+  dispatchHelp(input: DispatchHelpInput!): WorkItemOutcome!
+
+  """
+  A lawyer has spoken to the customer, and the request stays open for more.
+  """
+  markCalled(input: MarkCalledInput!): WorkItemOutcome!
   moveWorkItem(input: MoveWorkItemInput!): WorkItemOutcome!
   reply(input: ReplyInput!): WorkItemOutcome!
 
@@ -269,6 +333,14 @@ input ReplyInput {
   workItemId: ID!
 }
 
+enum RoadProblem {
+  ACCIDENT
+  BREAKDOWN
+  FLAT_TYRE
+  KEYS
+  OTHER
+}
+
 enum Sender {
   AGENCY
   CUSTOMER
@@ -312,9 +384,11 @@ type Viewer {
 }
 
 type WorkItem {
+  assistanceCase: AssistanceCase
   customer: Customer!
   id: ID!
   kind: WorkKind!
+  legalRequest: LegalRequest
 
   """When it entered its state."""
   since: DateTime!
@@ -343,6 +417,8 @@ type WorkItemOutcome {
 }
 
 enum WorkKind {
+  ASSISTANCE
+  LEGAL
   MESSAGE
 }
 

@@ -4,7 +4,10 @@ import { assistanceRules, roadProblems } from './assistance-rules.ts';
 import { line, optional, refuseWith, rowId } from './fields.ts';
 
 const between = (least: number, most: number) =>
-  z.number(refuseWith('INVALID')).min(least, refuseWith('INVALID')).max(most, refuseWith('INVALID'));
+  z
+    .number(refuseWith('INVALID'))
+    .min(least, refuseWith('INVALID'))
+    .max(most, refuseWith('INVALID'));
 
 /** A position, an address or both say where to come. */
 export const assistanceForm = (country: string) =>

@@ -30,8 +30,10 @@ type Contract = Parameters<typeof statusOn>[1] & { startDate: Day };
 export const isInForce = (today: Day, contract: Contract) =>
   statusOn(today, contract) === 'ACTIVE' && contract.startDate <= today;
 
-export const coversVehicle = (today: Day, contract: Contract & Parameters<typeof isMotorCover>[0]) =>
-  isMotorCover(contract) && isInForce(today, contract);
+export const coversVehicle = (
+  today: Day,
+  contract: Contract & Parameters<typeof isMotorCover>[0],
+) => isMotorCover(contract) && isInForce(today, contract);
 
 /** Five decimals are about a metre. Maps read the decimal point in every language. */
 export const coordinates = (lat: number, lng: number) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

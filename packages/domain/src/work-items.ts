@@ -7,9 +7,20 @@ export type WorkState = (typeof workStates)[number];
 /** What a clerk may do in each state, and where it leads. The back office's buttons come from here. */
 export const workTransitions = {
   NEEDS_ACTION: {
- DISPATCH: 'WAITING', MARK_CALLED: 'WAITING', REPLY: 'WAITING', REPLY_AND_CLOSE: 'DONE', CLOSE: 'DONE' },
+    DISPATCH: 'WAITING',
+    MARK_CALLED: 'WAITING',
+    REPLY: 'WAITING',
+    REPLY_AND_CLOSE: 'DONE',
+    CLOSE: 'DONE',
+  },
   WAITING: {
- DISPATCH: 'WAITING', MARK_CALLED: 'WAITING', REPLY: 'WAITING', REPLY_AND_CLOSE: 'DONE', CLOSE: 'DONE', REOPEN: 'NEEDS_ACTION' },
+    DISPATCH: 'WAITING',
+    MARK_CALLED: 'WAITING',
+    REPLY: 'WAITING',
+    REPLY_AND_CLOSE: 'DONE',
+    CLOSE: 'DONE',
+    REOPEN: 'NEEDS_ACTION',
+  },
   DONE: { REOPEN: 'NEEDS_ACTION' },
 } as const satisfies Record<WorkState, Record<string, WorkState>>;
 

@@ -28,7 +28,14 @@ interface CustomerRow {
   id: Generated<string>;
 }
 
-export interface Tables extends LegalTables, AssistanceTables, ServiceCardTables, AccessTables, ProfileTables, AuditTables {
+export interface Tables
+  extends
+    LegalTables,
+    AssistanceTables,
+    ServiceCardTables,
+    AccessTables,
+    ProfileTables,
+    AuditTables {
   installation: {
     kind: 'demo' | 'live';
     seeded: Generated<boolean>;

@@ -18,6 +18,9 @@ export function setLanguage(language: Language) {
   void i18n.changeLanguage(language);
 }
 
+/** For text that is put together outside a component. */
+export const currentLanguage = () => chooseLanguage([i18n.language]);
+
 export const useLanguage = () => chooseLanguage([useTranslation().i18n.language]);
 export const useFormats = () => formats[useLanguage()];
 

@@ -55,7 +55,9 @@ builder.mutationFields((t) => ({
       outcome(async () => {
         const { customerId } = context.caller;
         const { insurer } = context.services;
-        const id = await context.write((tx) => requestAssistance(tx, { customerId, insurer }, input));
+        const id = await context.write((tx) =>
+          requestAssistance(tx, { customerId, insurer }, input),
+        );
         return context.read.one(caseById, { customerId, id });
       }),
   }),

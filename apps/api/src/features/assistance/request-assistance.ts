@@ -47,7 +47,13 @@ export async function requestAssistance(
 ) {
   const { id } = parseInput(z.object({ id: clientId }), input);
   const place = [input.lat, input.lng, input.accuracyMetres, input.address];
-  const content = ['requestAssistance', input.contractId, input.problem, place, input.callbackPhone];
+  const content = [
+    'requestAssistance',
+    input.contractId,
+    input.problem,
+    place,
+    input.callbackPhone,
+  ];
 
   await once(tx, { customerId, id, content }, async () => {
     const request = parseInput(assistanceForm(insurer.country), input);

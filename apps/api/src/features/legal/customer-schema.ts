@@ -41,7 +41,9 @@ builder.mutationField('requestLegalAdvice', (t) =>
       outcome(async () => {
         const { customerId } = context.caller;
         const { insurer } = context.services;
-        const id = await context.write((tx) => requestLegalAdvice(tx, { customerId, insurer }, input));
+        const id = await context.write((tx) =>
+          requestLegalAdvice(tx, { customerId, insurer }, input),
+        );
         return context.read.one(requestById, { customerId, id });
       }),
   }),

@@ -13,7 +13,12 @@ const healthContracts = defineRead((db, { customerId }: Slots<{ customerId: stri
     .select(['id', 'number', 'product', 'status', 'coverage', 'insured_object as insuredObject'])
     .select(['start_date as startDate', 'end_date as endDate'])
     .select((eb) => [
-      eb.selectFrom('customers').select('name').where('id', '=', customerId).$asScalar().as('holder'),
+      eb
+        .selectFrom('customers')
+        .select('name')
+        .where('id', '=', customerId)
+        .$asScalar()
+        .as('holder'),
       jsonArrayFrom(
         eb
           .selectFrom('service_cards as card')

@@ -66,7 +66,10 @@ export function checkPage(services: Services, language: Language, card?: CardPla
   const other = language === 'de' ? 'en' : 'de';
   const facts = card && [
     fact(t.holder, [card.insuredName]),
-    fact(t.cover, [card.contract.product ?? t.health, ...card.contract.coverage.map((line) => line.name)]),
+    fact(t.cover, [
+      card.contract.product ?? t.health,
+      ...card.contract.coverage.map((line) => line.name),
+    ]),
     fact(t.validUntil, [format.day(card.validUntil)]),
   ];
   return `<!doctype html>

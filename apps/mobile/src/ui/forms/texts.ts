@@ -66,7 +66,8 @@ export const useProblemTexts = defineTexts<FormText>('problems', {
     ...fileProblemTexts.de,
     DATE_INVALID: 'Geben Sie ein gültiges Datum ein, das Jahr mit vier Ziffern.',
     DATE_IN_FUTURE: 'Dieses Datum darf nicht in der Zukunft liegen.',
-    NO_MOTOR_COVER: 'Für dieses Fahrzeug besteht heute kein Kfz-Schutz. Bitte rufen Sie die Pannenhilfe an.',
+    NO_MOTOR_COVER:
+      'Für dieses Fahrzeug besteht heute kein Kfz-Schutz. Bitte rufen Sie die Pannenhilfe an.',
     NO_LEGAL_COVER: 'Sie haben heute keinen aktiven Rechtsschutz.',
     CALLBACK_IN_PAST: 'Wählen Sie eine Zeit, die noch vor Ihnen liegt.',
     CALLBACK_TOO_LATE: `Wählen Sie einen Tag in den nächsten ${legalRules.daysAhead} Tagen.`,

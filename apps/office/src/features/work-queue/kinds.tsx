@@ -2,6 +2,7 @@ import type { ResultOf } from 'gql.tada';
 import type { ReactNode } from 'react';
 import { graphql } from '../../api/graphql.ts';
 import type { ItemSummary, ItemWork } from '../../api/item-work.ts';
+import { caseFields, CaseSheet, Dispatch, summariseCase } from '../assistance/index.ts';
 import {
   Composer,
   conversationDetail,
@@ -9,6 +10,13 @@ import {
   summariseConversation,
   Timeline,
 } from '../inbox/index.ts';
+import {
+  legalDetail,
+  legalSummary,
+  MarkCalled,
+  RequestSheet,
+  summariseLegalRequest,
+} from '../legal/index.ts';
 
 // The one place that knows the kinds of work item. Each adds its two fragments and its entry in
 // `kinds`.
@@ -18,9 +26,11 @@ export const kindSummaries = graphql(
     fragment KindSummaries on WorkItem {
       kind
       ...ConversationSummary
+      ...CaseFields
+      ...LegalSummary
     }
   `,
-  [conversationSummary],
+  [conversationSummary, caseFields, legalSummary],
 );
 
 /** Fetched with the item's version, so a clerk never confirms a version without seeing its content. */
@@ -29,9 +39,11 @@ export const kindDetails = graphql(
     fragment KindDetails on WorkItem {
       kind
       ...ConversationDetail
+      ...CaseFields
+      ...LegalDetail
     }
   `,
-  [conversationDetail],
+  [conversationDetail, caseFields, legalDetail],
 );
 
 type Summarised = ResultOf<typeof kindSummaries>;
@@ -43,6 +55,20 @@ interface Kind {
 }
 
 const kinds: Record<Summarised['kind'], Kind> = {
+  ASSISTANCE: {
+    summary: summariseCase,
+    view: (item, work) => ({
+      timeline: <CaseSheet item={item} />,
+      composer: <Dispatch item={item} work={work} />,
+    }),
+  },
+  LEGAL: {
+    summary: summariseLegalRequest,
+    view: (item, work) => ({
+      timeline: <RequestSheet item={item} />,
+      composer: <MarkCalled work={work} />,
+    }),
+  },
   MESSAGE: {
     summary: summariseConversation,
     view: (item, work) => ({

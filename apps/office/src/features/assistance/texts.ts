@@ -1,0 +1,46 @@
+import { defineTexts } from '../../ui/i18n.ts';
+
+export const cancelledWord = { en: 'Cancelled', de: 'Storniert' };
+
+export const useTexts = defineTexts('assistance', {
+  en: {
+    details: 'Details of the case',
+    cancelled: 'The customer cancelled at {{time}}. Call off any help that is on its way.',
+    problem: 'Problem',
+    callBack: 'Call back on',
+    noPhone: 'No number given or on file',
+    position: 'Position',
+    accurateTo: '{{position}} (within {{metres}} m)',
+    address: 'Place, as typed',
+    vehicle: 'Vehicle',
+    contract: 'Contract',
+    received: 'Received',
+    expected: 'Help expected',
+    map: 'Open the map',
+    minutes: 'Minutes until help arrives',
+    minutesWrong: 'Enter a whole number from 1 to {{max}}.',
+    dispatch: 'Help is on its way',
+    correct: 'Correct the time',
+    preview: 'The customer will read: help is on its way, expected at about {{time}}.',
+  },
+  de: {
+    details: 'Angaben zum Fall',
+    cancelled: 'Die Anfrage wurde um {{time}} storniert. Bestellen Sie beauftragte Hilfe ab.',
+    problem: 'Problem',
+    callBack: 'Rückruf unter',
+    noPhone: 'Keine Nummer angegeben oder hinterlegt',
+    position: 'Position',
+    accurateTo: '{{position}} (auf {{metres}} m genau)',
+    address: 'Ort laut Angabe',
+    vehicle: 'Fahrzeug',
+    contract: 'Vertrag',
+    received: 'Eingegangen',
+    expected: 'Hilfe erwartet',
+    map: 'Karte öffnen',
+    minutes: 'Minuten bis zum Eintreffen',
+    minutesWrong: 'Geben Sie eine ganze Zahl von 1 bis {{max}} ein.',
+    dispatch: 'Hilfe ist unterwegs',
+    correct: 'Zeit korrigieren',
+    preview: 'In der App steht dann: Hilfe ist unterwegs, erwartet gegen {{time}}.',
+  },
+});
