@@ -60,6 +60,14 @@ type Brand {
   light: String!
 }
 
+enum ChangeState {
+  AWAITING_CODE
+  CONFIRMED
+  PENDING
+  REJECTED
+  WITHDRAWN
+}
+
 type Contract {
   """With the interval SINGLE, the one premium."""
   annualPremiumCents: Int!
@@ -135,6 +143,9 @@ type Customer {
   name: String!
   phone: String
 
+  """The phone number as people write it."""
+  readablePhone: String
+
   """Those in the caller's own queue, latest first."""
   workItems(
     after: String
@@ -149,6 +160,15 @@ scalar Date
 
 """An instant, ISO 8601 with an offset."""
 scalar DateTime
+
+input DecideProfileChangeInput {
+  confirm: Boolean!
+
+  """Needed to reject. The customer sees it."""
+  reason: String
+  seenVersion: Int!
+  workItemId: ID!
+}
 
 input DispatchHelpInput {
   """From now until help is expected."""
@@ -246,6 +266,7 @@ input MoveWorkItemInput {
 }
 
 type Mutation {
+  decideProfileChange(input: DecideProfileChangeInput!): WorkItemOutcome!
   dispatchHelp(input: DispatchHelpInput!): WorkItemOutcome!
 
   """
@@ -292,6 +313,41 @@ type Problem {
   code: String!
   path: [String!]!
   retryAfterSeconds: Int
+}
+
+type ProfileChange {
+  after: ProfileValues!
+
+  """While the change is pending, what is on file now."""
+  before: ProfileValues!
+  decidedAt: DateTime
+  id: ID!
+  part: ProfilePart!
+  rejectionReason: String
+  requestedAt: DateTime!
+  state: ChangeState!
+
+  """A code that went to the new number or address was entered."""
+  verified: Boolean!
+}
+
+enum ProfilePart {
+  ADDRESS
+  BANK_ACCOUNT
+  EMAIL
+  PHONE
+}
+
+"""Only the fields of one part are set."""
+type ProfileValues {
+  city: String
+  country: String
+  email: String
+  holder: String
+  iban: String
+  postcode: String
+  readablePhone: String
+  street: String
 }
 
 type Query {
@@ -389,6 +445,7 @@ type WorkItem {
   id: ID!
   kind: WorkKind!
   legalRequest: LegalRequest
+  profileChange: ProfileChange
 
   """When it entered its state."""
   since: DateTime!
@@ -420,6 +477,7 @@ enum WorkKind {
   ASSISTANCE
   LEGAL
   MESSAGE
+  PROFILE_CHANGE
 }
 
 enum WorkState {

@@ -9,6 +9,7 @@ create table push_devices (
 );
 call allow('insurance_access', 'select, insert, update, delete', 'push_devices', 'true');
 call allow('insurance_jobs', 'select', 'push_devices', 'true');
+call allow_customer('select (customer_id, sign_in_id), delete', 'push_devices');
 
 -- Where the local push sender leaves a payload for the device's next sync.
 create table stored_pushes (

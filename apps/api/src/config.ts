@@ -5,6 +5,7 @@ import a11y from 'colord/plugins/a11y';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { helpSettings } from './features/insurer/help-settings.ts';
+import { statementSettings } from './features/profile/statements.ts';
 import { Mistake } from './mistake.ts';
 
 extend([a11y]);
@@ -36,6 +37,7 @@ const insurerSchema = z.strictObject({
     .string()
     .regex(/^[A-Z]{2}$/, 'must be a code such as DE')
     .default('DE'),
+  statements: statementSettings,
   brand: z.strictObject({ light: brandColour('light'), dark: brandColour('dark') }).prefault({}),
 });
 

@@ -6,11 +6,19 @@ import { createLimits } from './db/limits.ts';
 import { sendCode } from './features/access/index.ts';
 import { removeStoredFiles, sweepUploads } from './features/files/index.ts';
 import { sendPush } from './features/notifications/index.ts';
+import { notifyOldContact, updateAccountAccess } from './features/profile/index.ts';
 import type { Installation } from './installation/open.ts';
 import type { Clock } from './ports.ts';
 import type { Adapters, Services } from './services.ts';
 
-const allJobs: Job<Services, object>[] = [sweepUploads, removeStoredFiles, sendCode, sendPush];
+const allJobs: Job<Services, object>[] = [
+  sweepUploads,
+  removeStoredFiles,
+  sendCode,
+  notifyOldContact,
+  updateAccountAccess,
+  sendPush,
+];
 
 export type AdapterFactory = (base: Omit<Services, keyof Adapters>) => Adapters;
 

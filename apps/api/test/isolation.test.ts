@@ -84,6 +84,7 @@ describe.each([
       'resetPassword',
       'signIn',
       'signOut',
+      'statement',
     ],
   },
   { name: 'staff', endpoint: staffApi, open: ['insurer', 'signIn', 'signOut'] },

@@ -16,9 +16,9 @@ import { compact, visibleLine } from './text.ts';
 export const customerNumber = identifier(40);
 
 /** Keyboards compose the same umlaut in different ways. */
-const password = requiredString((typed) => typed.normalize('NFKC'), passwordRules.maxLength);
+export const password = requiredString((typed) => typed.normalize('NFKC'), passwordRules.maxLength);
 
-const newPassword = password
+export const newPassword = password
   .min(passwordRules.minLength, refuseWith('PASSWORD_TOO_SHORT'))
   .regex(/\p{L}/u, refuseWith('PASSWORD_NEEDS_LETTER_AND_DIGIT'))
   .regex(/\p{Nd}/u, refuseWith('PASSWORD_NEEDS_LETTER_AND_DIGIT'));
@@ -39,12 +39,14 @@ export const registerForm = (insurer: { today: Day; country: string }) =>
     channel: z.enum(codeChannels, refuseWith('REQUIRED')),
   });
 
+export const typedCode = requiredString(
+  (typed) => compact(typed).replace(/[-\u2010-\u2015]/g, ''),
+  100,
+).length(codeRules.length, refuseWith('CODE_LENGTH'));
+
 export const activateForm = z.object({
   customerNumber,
-  code: requiredString((typed) => compact(typed).replace(/[-\u2010-\u2015]/g, ''), 100).length(
-    codeRules.length,
-    refuseWith('CODE_LENGTH'),
-  ),
+  code: typedCode,
   password: newPassword,
   rememberDevice: z.boolean().nullish(),
 });
@@ -61,3 +63,6 @@ export const signInForm = z.object({
 });
 
 export const staffSignInForm = z.object({ email: emailAddress, password });
+
+export const passwordForm = z.object({ password });
+export const changePasswordForm = z.object({ password, newPassword });

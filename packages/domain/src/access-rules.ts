@@ -30,3 +30,5 @@ export const signInRules = {
   idleSeconds: { ownDevice: 90 * day, sharedDevice: hour },
   staffSeconds: 12 * hour,
 } as const;
+
+export const lockRules = { afterBackgroundSeconds: 5 * minute, offlineTries: 5 } as const;

@@ -1,6 +1,8 @@
 /** All that the audit log records. The back office needs a text for each. */
 export const auditActions = [
   'FILE_OPENED',
+  'CHANGE_CONFIRMED',
+  'CHANGE_REJECTED',
   'LETTER_ORDERED',
   'LETTER_DOWNLOADED',
   'LETTER_PRINTED',

@@ -15,3 +15,10 @@ export function bestPhoneNumber(written: readonly string[], country: string): st
   const numbers = written.map((text) => parsePhoneNumberFromString(text, defaultCountry));
   return (numbers.find(isMobile) ?? numbers.find((number) => number?.isValid()))?.number ?? null;
 }
+
+/** As people write it: without the country's code at home, and in groups. */
+export function readablePhoneNumber(e164: string, home: string) {
+  const number = parsePhoneNumberFromString(e164);
+  if (!number) return e164;
+  return number.country === home ? number.formatNational() : number.formatInternational();
+}

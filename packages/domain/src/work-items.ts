@@ -1,4 +1,4 @@
-export const workKinds = ['MESSAGE', 'ASSISTANCE', 'LEGAL'] as const;
+export const workKinds = ['MESSAGE', 'PROFILE_CHANGE', 'ASSISTANCE', 'LEGAL'] as const;
 export type WorkKind = (typeof workKinds)[number];
 
 export const workStates = ['NEEDS_ACTION', 'WAITING', 'DONE'] as const;

@@ -1,10 +1,11 @@
 import { withToken } from '@insurance/test-support/clients';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { useApi } from '../../../test/harness.ts';
 import {
   activate,
   atOnce,
   codesOf,
+  mutation,
   newcomer,
   refused,
   register,
@@ -218,5 +219,127 @@ describe('where a code goes', () => {
       'CODE_VOID',
     ]);
     expect(api.sentCodes).toEqual([]);
+  });
+});
+
+describe('a forgotten password', () => {
+  const forgotPassword = mutation('forgotPassword', 'RegisterInput');
+  const resetPassword = mutation('resetPassword', 'ActivateInput', 'tokens { accessToken }');
+  const another = 'noch-ein-passwort-8';
+  const reset = (code) =>
+    resetPassword(api.anonymous, { customerNumber: '10000003', code, password: another });
+  const statusOf = async (client) => (await client.raw('{ me { id } }')).status;
+
+  async function resetCode(channel = 'SMS') {
+    api.advance(61);
+    expect(await forgotPassword(api.anonymous, { ...newcomer, channel })).toEqual({ problems: [] });
+    await api.jobsDone();
+    return api.sentCodes.at(-1).code;
+  }
+  async function activated() {
+    await enter(await codeBy('SMS'));
+    return api.customer('10000003', password);
+  }
+
+  test('is reset with a code, once, which ends every sign-in and lifts the lock-out', async () => {
+    const before = await activated();
+    await atOnce(5, () => signIn(api.anonymous, { login: '10000003', password: 'falsch' }));
+    const code = await resetCode();
+    expect(api.sentCodes.at(-1)).toMatchObject({ purpose: 'RESET', mobile: '+4915112345678' });
+    expect(await statusOf(before)).toBe(200);
+
+    const { tokens } = await reset(code);
+    expect(await statusOf(withToken(api.url, tokens.accessToken))).toBe(200);
+    expect(await statusOf(before)).toBe(401);
+    expect((await reset(code)).tokens).toBeNull();
+    expect((await signIn(api.anonymous, { login: '10000003', password })).tokens).toBeNull();
+    await api.customer('10000003', another);
+  });
+
+  test('its code activates nothing, and loses no try by being entered there', async () => {
+    await activated();
+    const code = await resetCode('POST');
+    await atOnce(4, () => reset(wrongCode));
+    expect(await enter(code)).toEqual({ tokens: null, ...refused('CODE_OTHER_PURPOSE', 'code') });
+    expect((await reset(code)).problems).toEqual([]);
+  });
+
+  test('that was never set gets an activation code, which resets nothing', async () => {
+    const code = await resetCode();
+    expect(await reset(code)).toMatchObject(refused('CODE_OTHER_PURPOSE', 'code'));
+    expect((await enter(code)).problems).toEqual([]);
+  });
+
+  test('a portal user sets a first password by activating', async () => {
+    await api.sql(`insert into accounts (customer_id, activated_at)
+      select id, now() from customers where number = '10000003'`);
+    expect(await statusOf(await activated())).toBe(200);
+  });
+
+  test.each([
+    ['register', register],
+    ['forgotPassword', forgotPassword],
+  ])('%s runs the same statements for known and unknown details', async (_name, send) => {
+    const { database } = api.services;
+    const original = database.transaction;
+    async function workFor(details) {
+      const work = [];
+      const logging = {
+        transformQuery: ({ node }) => (work.push(node.kind), node),
+        transformResult: async ({ result }) => result,
+      };
+      const spy = vi
+        .spyOn(database, 'transaction')
+        .mockImplementationOnce((actor, run) =>
+          original(actor, (tx) =>
+            run({ ...tx, db: tx.db.withPlugin(logging), enqueue: ({ name }) => work.push(name) }),
+          ),
+        );
+      await send(api.anonymous, { ...newcomer, channel: 'SMS', ...details });
+      spy.mockRestore();
+      return work;
+    }
+    const known = await workFor({});
+    expect(known).toContain('send-code');
+    expect(await workFor({ customerNumber: '99999999' })).toEqual(known);
+    expect(await workFor({ postcode: '99999' })).toEqual(known);
+  });
+
+  test('changing it needs the old one, ends the other sign-ins and voids a reset code', async () => {
+    const changePassword = mutation('changePassword', 'ChangePasswordInput');
+    const [other, here] = [await activated(), await api.customer('10000003', password)];
+    const code = await resetCode('POST');
+    expect(await changePassword(here, { password: 'falsch', newPassword: another })).toEqual(
+      refused('PASSWORD_WRONG', 'password'),
+    );
+    expect(await changePassword(here, { password, newPassword: another })).toEqual({
+      problems: [],
+    });
+    expect([await statusOf(here), await statusOf(other)]).toEqual([200, 401]);
+    expect((await reset(code)).tokens).toBeNull();
+    await api.customer('10000003', another);
+  });
+
+  test("a stranger's lock-out does not stop a signed-in customer, who has five tries too", async () => {
+    const confirm = mutation('confirmPassword', 'PasswordInput');
+    const here = await activated();
+    await atOnce(5, () => signIn(api.anonymous, { login: '10000003', password: 'falsch' }));
+    expect(await confirm(here, { password })).toEqual({ problems: [] });
+    await atOnce(5, () => confirm(here, { password: 'falsch' }));
+    expect(await confirm(here, { password })).toEqual(refused('CONFIRMATION_LOCKED'));
+  });
+});
+
+test('devices are listed by name, and one is signed out from another', async () => {
+  const [phone, laptop] = [await api.customer('10000004'), await api.customer('10000004')];
+  await phone('mutation { nameDevice(name: "Pixel 9") { __typename } }');
+  const { devices } = (await laptop('{ me { devices { id name isThisOne } } }')).me;
+  const listed = devices.find(({ name }) => name === 'Pixel 9');
+  expect([devices.length, listed.isThisOne]).toEqual([2, false]);
+
+  await laptop(`mutation { signOutDevice(id: "${listed.id}") { __typename } }`);
+  expect((await phone.raw('{ me { id } }')).status).toBe(401);
+  expect(await laptop('{ me { devices { isThisOne } } }')).toEqual({
+    me: { devices: [{ isThisOne: true }] },
   });
 });

@@ -1,4 +1,7 @@
-export { openAccountWithoutPassword } from './accounts.ts';
+export { openAccountWithoutPassword, setLoginEmail, voidPasswordCodes } from './accounts.ts';
+export { checkContactCode } from './check-code.ts';
+export { countCodeRequest } from './code-limits.ts';
+export { confirmPassword } from './own-password.ts';
 export { orderCode, sendCode } from './codes.ts';
 export { asGuessFrom, checkPassword, hashPassword } from './passwords.ts';
 export { confirmSignIn, identifyCustomer } from './tokens.ts';

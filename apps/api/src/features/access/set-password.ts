@@ -2,7 +2,8 @@ import { activateForm } from '@insurance/domain/access-forms';
 import { parseInput, refusal } from '../../refusal.ts';
 import type { Services } from '../../services.ts';
 import { checkPasswordCode, wrongCodeEntries } from './check-code.ts';
-import { asGuessFrom, hashPassword, liftLock } from './passwords.ts';
+import { liftLocks } from './own-password.ts';
+import { asGuessFrom, hashPassword } from './passwords.ts';
 import { endAllSignIns, startSignIn, type Client } from './sign-ins.ts';
 
 /** Activates an account or resets its password. Either ends all earlier sign-ins and the lock-out. */
@@ -45,7 +46,7 @@ export async function setPasswordWithCode(
     await endAllSignIns(tx, customerId);
     return startSignIn(tx, customerId, client, form);
   });
-  await liftLock(services, `customer ${form.customerNumber}`);
+  await liftLocks(services, form.customerNumber);
   await services.limits.reset(wrongCodeEntries, form.customerNumber);
   return signIn;
 }

@@ -2,7 +2,12 @@ import { pushPlatforms } from '@insurance/domain/push';
 import type { RowOf } from '../../db/reads.ts';
 import { outcome } from '../../graphql/builder.ts';
 import { builder } from '../../graphql/customer-builder.ts';
-import { acknowledgePushes, registerPushToken, storedPushes } from './devices.ts';
+import {
+  acknowledgePushes,
+  registerPushToken,
+  storedPushes,
+  unregisterPushToken,
+} from './devices.ts';
 
 const PushPlatform = builder.enumType('PushPlatform', { values: pushPlatforms });
 
@@ -35,6 +40,12 @@ builder.mutationFields((t) => ({
     args: { input: t.arg({ type: PushTokenInput, required: true }) },
     resolve: (_root, { input }, { services, caller }) =>
       outcome(() => registerPushToken(services, caller, input)),
+  }),
+  unregisterPushToken: t.field({
+    type: 'Outcome',
+    description: 'Stops pushes to this device.',
+    resolve: (_root, _args, context) =>
+      outcome(() => context.write((tx) => unregisterPushToken(tx, context.caller))),
   }),
   acknowledgePushes: t.field({
     type: 'Outcome',

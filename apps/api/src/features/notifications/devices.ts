@@ -12,12 +12,14 @@ const deviceInput = z.object({ token: line(512), platform: z.enum(pushPlatforms)
 /** Runs as sign-in does, because the token is taken from whoever had this phone before. */
 export async function registerPushToken(
   { database }: Services,
-  { customerId, signInId }: SignedInCustomer,
+  caller: SignedInCustomer,
   input: unknown,
 ) {
+  const { customerId, signInId } = caller;
   const { token, platform } = parseInput(deviceInput, input);
   const owner = { customer_id: customerId, sign_in_id: signInId, platform };
-  await database.transaction({ role: 'access' }, async ({ db }) => {
+  await database.transaction({ role: 'access' }, async (tx) => {
+    const { db } = tx;
     // The lock puts one device's registrations, and its sign-out, one after the other.
     await db
       .selectFrom('sign_ins')
@@ -26,17 +28,24 @@ export async function registerPushToken(
       .where('id', '=', signInId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => new NotSignedIn());
-    await db
-      .deleteFrom('push_devices')
-      .where('customer_id', '=', customerId)
-      .where('sign_in_id', '=', signInId)
-      .execute();
+    await unregisterPushToken(tx, caller);
     await db
       .insertInto('push_devices')
       .values({ ...owner, token })
       .onConflict((conflict) => conflict.column('token').doUpdateSet(owner))
       .execute();
   });
+}
+
+export async function unregisterPushToken(
+  { db }: Transaction,
+  { customerId, signInId }: SignedInCustomer,
+) {
+  await db
+    .deleteFrom('push_devices')
+    .where('customer_id', '=', customerId)
+    .where('sign_in_id', '=', signInId)
+    .execute();
 }
 
 const pushesPerSync = 50;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database.ts';
+import { keepConfirmedChanges } from './confirmed-changes.ts';
 import type { ImportedContact, ImportedContract, ImportedCustomer } from './records.ts';
 import type { Changes } from './report.ts';
 
@@ -61,7 +62,7 @@ const incomingCustomers = sql`
     from staged group by customer_number
   )
   select coalesce(stored.id, gen_random_uuid()) as id, customer_number as number, file, line,
-    given.*, ${changeOf(customerColumns)} as change
+    latest.has_contact, given.*, ${changeOf(customerColumns)} as change
   from latest
   join staged using (position)
   join incoming_agencies agency on agency.number = agency_number
@@ -72,6 +73,11 @@ const incomingCustomers = sql`
       case when latest.has_contact then latest.email else stored.email end as email,
       case when latest.has_contact then latest.phone else stored.phone end as phone
   ) given`;
+
+const compareAgain = sql`
+  update incoming_customers given set change = ${changeOf(customerColumns)}
+  from customers stored
+  where stored.id = given.id and given.id in (select customer_id from outdated_parts)`;
 
 const incomingContracts = sql`
   create temporary table incoming_contracts on commit drop as
@@ -105,6 +111,7 @@ export async function compare({ db }: Transaction): Promise<Changes> {
     await create.execute(db);
     await sql`analyze ${sql.id(table)}`.execute(db);
   }
+  for (const statement of [...keepConfirmedChanges, compareAgain]) await statement.execute(db);
   const moved = sql`'moved', count(*) filter (where former_customer_id <> customer_id)`;
   return db
     .selectNoFrom([

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database.ts';
 import { contractColumns, customerColumns, list } from './compare.ts';
+import { releaseConfirmedChanges } from './confirmed-changes.ts';
 import type { Progress } from './report.ts';
 
 const add = (table: string, columns: string[]) => sql`
@@ -32,6 +33,7 @@ const steps = {
   customers: [
     add('customers', ['id', 'number', ...customerColumns]),
     change('customers', customerColumns, sql`stored.id = given.id`),
+    releaseConfirmedChanges,
   ],
   contracts: [
     add('contracts', ['customer_id', 'number', ...contractColumns]),

@@ -1,3 +1,5 @@
+import './change-schema.ts';
+import './statement-schema.ts';
 import type { OpeningPeriod } from '@insurance/domain/opening-hours';
 import type { RowOf } from '../../db/reads.ts';
 import { forAnyCaller } from '../../graphql/builder.ts';

@@ -1,4 +1,6 @@
+import type { QueryCreator } from 'kysely';
 import { defineRead, type Slots } from '../../db/reads.ts';
+import type { Tables } from '../../db/tables.ts';
 
 export const profile = defineRead((db, { customerId }: Slots<{ customerId: string }>) =>
   db
@@ -19,4 +21,28 @@ export const agencyOfCustomer = defineRead((db, { customerId }: Slots<{ customer
 
 export const bankAccountOf = defineRead((db, { customerId }: Slots<{ customerId: string }>) =>
   db.selectFrom('bank_accounts').select(['holder', 'iban']).where('customer_id', '=', customerId),
+);
+
+export const contactToConfirm = defineRead((db, { customerId }: Slots<{ customerId: string }>) =>
+  db
+    .selectFrom('accounts')
+    .select(['login_email as loginEmail'])
+    .select(['unconfirmed_email as email', 'unconfirmed_phone as phone'])
+    .where('customer_id', '=', customerId),
+);
+
+const changes = (db: QueryCreator<Tables>, { customerId }: Slots<{ customerId: string }>) =>
+  db
+    .selectFrom('profile_changes')
+    .select(['id', 'customer_id as customerId', 'part', 'state', 'verified'])
+    .select(['old_values as before', 'new_values as after', 'rejection_reason as reason'])
+    .select(['requested_at as requestedAt', 'decided_at as decidedAt'])
+    .where('customer_id', '=', customerId);
+
+export const changeById = defineRead((db, slots: Slots<{ customerId: string; id: string }>) =>
+  changes(db, slots).where('id', '=', slots.id),
+);
+
+export const latestChanges = defineRead((db, slots: Slots<{ customerId: string }>) =>
+  changes(db, slots).distinctOn('part').orderBy('part').orderBy('requested_at', 'desc'),
 );

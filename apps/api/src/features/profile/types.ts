@@ -1,3 +1,4 @@
+import { readablePhoneNumber } from '@insurance/domain/phone';
 import type { RowOf } from '../../db/reads.ts';
 import type { Builder } from '../../graphql/builder.ts';
 import type { Context } from '../../graphql/context.ts';
@@ -38,6 +39,14 @@ export function defineProfile(builder: Builder) {
     birthDate: t.field({ type: 'Date', nullable: true, resolve: fromProfile('birthDate') }),
     email: t.string({ nullable: true, resolve: fromProfile('email') }),
     phone: t.string({ nullable: true, resolve: fromProfile('phone') }),
+    readablePhone: t.string({
+      nullable: true,
+      description: 'The phone number as people write it.',
+      async resolve(customer, _args, { read, services }) {
+        const { phone } = await read.one(profile, customer);
+        return phone && readablePhoneNumber(phone, services.insurer.country);
+      },
+    }),
     address: t.field({
       type: Address,
       resolve: (customer, _args, { read }) => read.one(profile, customer),

@@ -42,6 +42,8 @@ export const useProblemTexts = defineTexts<FormText>('problems', {
     CONFIRMATION_LOCKED: `After ${signInRules.tries} wrong passwords, please try again in {{wait}}.`,
     POSTCODE_INVALID: 'Enter the 5 digits of the postcode.',
     COUNTRY_INVALID: 'Enter the two letters of the country, such as DE or AT.',
+    EMAIL_IS_OTHER_LOGIN:
+      'Someone else already signs in with this address. Please keep using your customer number.',
     UNCHANGED: 'This is what we have on file already.',
     RESEND_TOO_SOON: 'You can ask for another code in {{wait}}.',
     CREDENTIALS_WRONG: 'These details are not right. Please check them and try again.',
@@ -88,6 +90,8 @@ export const useProblemTexts = defineTexts<FormText>('problems', {
     CONFIRMATION_LOCKED: `Nach ${signInRules.tries} falschen Passwörtern versuchen Sie es bitte in {{wait}} erneut.`,
     POSTCODE_INVALID: 'Geben Sie die 5 Ziffern der Postleitzahl ein.',
     COUNTRY_INVALID: 'Geben Sie die zwei Buchstaben des Landes ein, etwa DE oder AT.',
+    EMAIL_IS_OTHER_LOGIN:
+      'Mit dieser Adresse meldet sich schon jemand anderes an. Bitte nutzen Sie weiter Ihre Kundennummer.',
     UNCHANGED: 'Das ist bei uns bereits so hinterlegt.',
     RESEND_TOO_SOON: 'Einen weiteren Code können Sie in {{wait}} anfordern.',
     CREDENTIALS_WRONG:

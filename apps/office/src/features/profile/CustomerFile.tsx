@@ -14,21 +14,21 @@ const fileQuery = graphql(
   `
     query CustomerFile($customerId: ID!) {
       customer(id: $customerId) {
-          name
-          customerNumber
-          birthDate
-          phone
-          email
-          activatedAt
-          address {
-            street
-            postcode
-            city
-            country
-          }
-          contracts {
-            ...ContractFields
-          }
+        name
+        customerNumber
+        birthDate
+        phone
+        email
+        activatedAt
+        address {
+          street
+          postcode
+          city
+          country
+        }
+        contracts {
+          ...ContractFields
+        }
       }
       insurer {
         country

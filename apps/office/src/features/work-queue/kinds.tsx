@@ -17,6 +17,13 @@ import {
   RequestSheet,
   summariseLegalRequest,
 } from '../legal/index.ts';
+import {
+  ChangeComparison,
+  ChangeDecision,
+  changeDetail,
+  changeSummary,
+  summariseChange,
+} from '../profile/index.ts';
 
 // The one place that knows the kinds of work item. Each adds its two fragments and its entry in
 // `kinds`.
@@ -25,12 +32,13 @@ export const kindSummaries = graphql(
   `
     fragment KindSummaries on WorkItem {
       kind
+      ...ChangeSummary
       ...ConversationSummary
       ...CaseFields
       ...LegalSummary
     }
   `,
-  [conversationSummary, caseFields, legalSummary],
+  [changeSummary, conversationSummary, caseFields, legalSummary],
 );
 
 /** Fetched with the item's version, so a clerk never confirms a version without seeing its content. */
@@ -38,12 +46,13 @@ export const kindDetails = graphql(
   `
     fragment KindDetails on WorkItem {
       kind
+      ...ChangeDetail
       ...ConversationDetail
       ...CaseFields
       ...LegalDetail
     }
   `,
-  [conversationDetail, caseFields, legalDetail],
+  [changeDetail, conversationDetail, caseFields, legalDetail],
 );
 
 type Summarised = ResultOf<typeof kindSummaries>;
@@ -67,6 +76,13 @@ const kinds: Record<Summarised['kind'], Kind> = {
     view: (item, work) => ({
       timeline: <RequestSheet item={item} />,
       composer: <MarkCalled work={work} />,
+    }),
+  },
+  PROFILE_CHANGE: {
+    summary: summariseChange,
+    view: (item, work) => ({
+      timeline: <ChangeComparison item={item} work={work} />,
+      composer: <ChangeDecision item={item} work={work} />,
     }),
   },
   MESSAGE: {
