@@ -4,8 +4,13 @@ import type { Storage } from './ports';
 
 const prefix = 'outbox/';
 
-/** A job that is over stays stored until its files have been removed. */
-type Stored = Job & { finished?: boolean };
+export interface DraftRecord {
+  key: string;
+  value: unknown;
+}
+
+/** A job that is over stays stored until its files are removed, or its draft has taken them. */
+type Stored = Job & { finished?: boolean; draft?: DraftRecord };
 
 /** The jobs, oldest first, in memory and in storage. Each has a record of its own. */
 export function createJobStore(storage: Storage) {
@@ -37,11 +42,28 @@ export function createJobStore(storage: Storage) {
 
   const removeFile = (file: LocalFile) => succeeds(storage.removeFile(storedName(file)));
 
-  /** Removes a job from storage, and with it the files that it lists. */
+  async function clearAway({ id, files, draft }: Stored) {
+    if (draft) await storage.set(draft.key, draft.value);
+    else for (const file of files) await removeFile(file);
+    await succeeds(storage.remove(prefix + id));
+  }
+
   async function finish(job: Job) {
     await succeeds(storage.set(prefix + job.id, { ...job, finished: true } satisfies Stored));
-    for (const file of job.files) await removeFile(file);
-    await succeeds(storage.remove(prefix + job.id));
+    await clearAway(job);
+  }
+
+  /** One write decides, so a crash leaves the job or the draft, never both. */
+  async function turnIntoDraft(job: Job, draft: DraftRecord) {
+    const before = storage.get(draft.key);
+    const turned: Stored = { ...job, finished: true, draft };
+    if (await succeeds(storage.set(prefix + job.id, turned).then(() => clearAway(turned)))) {
+      return true;
+    }
+    void succeeds(storage.set(draft.key, before));
+    show(lasting(job));
+    await save(job.id);
+    return false;
   }
 
   function replaceDraft({ id, draftKey }: Job) {
@@ -65,11 +87,24 @@ export function createJobStore(storage: Storage) {
 
   // Whatever a crash left half done is completed here.
   const stored = storage.keys(prefix).flatMap((key) => storage.get<Stored>(key) ?? []);
-  stored.filter(({ finished }) => finished).forEach((job) => void finish(job));
+  stored.filter(({ finished }) => finished).forEach((job) => void succeeds(clearAway(job)));
   show(...stored.filter(({ finished }) => !finished));
   all().forEach(replaceDraft);
 
-  return { state, all, find, show, change, changeFile, forget, add, save, finish, removeFile };
+  return {
+    state,
+    all,
+    find,
+    show,
+    change,
+    changeFile,
+    forget,
+    add,
+    save,
+    finish,
+    turnIntoDraft,
+    removeFile,
+  };
 }
 
 /** Every step can be repeated, so a write that fails costs at most that after a restart. */

@@ -9,7 +9,7 @@ import {
   type NewJob,
   type Tries,
 } from './job';
-import { createJobStore } from './job-store';
+import { createJobStore, type DraftRecord } from './job-store';
 import type { Ports } from './ports';
 import { backOff, plan, type Setback } from './schedule';
 import { submitJob, uploadFile } from './steps';
@@ -166,19 +166,10 @@ export function createOutbox(ports: Ports) {
       wake();
     },
 
-    /** Ends a job and hands its files back, once `saveDraft` has stored a draft that lists them. */
-    async returnToDraft(id: string, saveDraft: () => Promise<unknown>) {
+    /** Replaces a job by a draft, a vault record that lists its files. Gives whether it could. */
+    async returnToDraft(id: string, draft: DraftRecord) {
       const job = takeOut(id);
-      if (!job) return false;
-      try {
-        await saveDraft();
-      } catch {
-        jobs.show(lasting(job));
-        wake();
-        return false;
-      }
-      await jobs.finish({ ...job, files: [] });
-      return true;
+      return job !== undefined && jobs.turnIntoDraft(job, draft).finally(wake);
     },
 
     /** Ends a job and removes its files. */

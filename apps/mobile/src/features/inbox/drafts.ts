@@ -23,18 +23,18 @@ type Draft = Partial<WithFiles> & Record<string, unknown>;
 export function useReturnToDraft() {
   const outbox = useOutbox();
   const { work } = useVault();
-  return (job: Job<object>, place: string, textField: 'body' | 'note') =>
-    outbox.returnToDraft(job.id, () => {
-      const since = work.get<Draft>(recordOf(place)) ?? {};
-      const given: Draft = Object.fromEntries(
-        Object.entries(job.input).map(([name, value]) => [name, value ?? '']),
-      );
-      const files = [...job.files.map(localFile), ...(since.files ?? [])];
-      return work.set(recordOf(place), {
-        ...given,
-        [textField]: [given[textField], since[textField]].filter(Boolean).join('\n\n'),
-        files,
-        attachmentIds: files.map(({ id }) => id),
-      });
-    });
+  return (job: Job<object>, place: string, textField: 'body' | 'note') => {
+    const since = work.get<Draft>(recordOf(place)) ?? {};
+    const given: Draft = Object.fromEntries(
+      Object.entries(job.input).map(([name, value]) => [name, value ?? '']),
+    );
+    const files = [...job.files.map(localFile), ...(since.files ?? [])];
+    const value = {
+      ...given,
+      [textField]: [given[textField], since[textField]].filter(Boolean).join('\n\n'),
+      files,
+      attachmentIds: files.map(({ id }) => id),
+    };
+    return outbox.returnToDraft(job.id, { key: recordOf(place), value });
+  };
 }
