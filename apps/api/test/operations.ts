@@ -61,7 +61,7 @@ export async function startConversation({ customer, clerk }, input = {}) {
   const { queue } = await clerk(
     '{ queue(state: NEEDS_ACTION, first: 100) { nodes { id version thread { id } } } }',
   );
-  return { message, item: queue.nodes.find(({ thread }) => thread.id === message.threadId) };
+  return { message, item: queue.nodes.find(({ thread }) => thread?.id === message.threadId) };
 }
 
 /** The demo's customer who has not activated yet. */

@@ -2,7 +2,6 @@ export const pushPlatforms = ['IOS', 'ANDROID', 'WEB'] as const;
 export type PushPlatform = (typeof pushPlatforms)[number];
 
 /** Ids only: a push passes through Apple's and Google's servers. */
-export interface PushPayload {
-  type: 'message';
-  threadId: string;
-}
+export type PushPayload =
+  | { type: 'message'; threadId: string }
+  | { type: 'claimInfoRequested' | 'claimDecided'; claimId: string };

@@ -73,6 +73,14 @@ export const contractStatusTones = {
   ENDED: 'neutral',
 } as const satisfies Record<string, Tone>;
 
+export const claimStateTones = {
+  SUBMITTED: 'info',
+  IN_REVIEW: 'info',
+  INFO_REQUESTED: 'warning',
+  SETTLED: 'success',
+  REJECTED: 'neutral',
+} as const satisfies Record<string, Tone>;
+
 /** A linden leaf shaped like a shield, as SVG paths on a square of 100. */
 export const mark = {
   leaf: 'M50 7C61 15 73 19 85 19V46C85 68 70 84 50 94C30 84 15 68 15 46V19C27 19 39 15 50 7Z',

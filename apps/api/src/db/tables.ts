@@ -16,6 +16,7 @@ import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 import type { AccessTables } from '../features/access/tables.ts';
 import type { AssistanceTables } from '../features/assistance/tables.ts';
 import type { LegalTables } from '../features/legal/tables.ts';
+import type { ClaimTables } from '../features/claims/tables.ts';
 import type { ProfileTables } from '../features/profile/tables.ts';
 import type { AuditTables } from '../features/audit/tables.ts';
 import type { ServiceCardTables } from '../features/service-card/tables.ts';
@@ -33,6 +34,7 @@ export interface Tables
     LegalTables,
     AssistanceTables,
     ServiceCardTables,
+    ClaimTables,
     AccessTables,
     ProfileTables,
     AuditTables {

@@ -1,5 +1,6 @@
 import '../features/access/customer-schema.ts';
 import '../features/assistance/customer-schema.ts';
+import '../features/claims/customer-schema.ts';
 import '../features/contracts/customer-schema.ts';
 import '../features/documents/customer-schema.ts';
 import '../features/files/customer-schema.ts';

@@ -1,5 +1,6 @@
 import '../features/access/staff-schema.ts';
 import '../features/assistance/staff-schema.ts';
+import '../features/claims/staff-schema.ts';
 import '../features/contracts/staff-schema.ts';
 import '../features/files/staff-schema.ts';
 import '../features/inbox/staff-schema.ts';

@@ -15,7 +15,14 @@ const Push = builder.objectRef<RowOf<typeof storedPushes>>('Push').implement({
   fields: (t) => ({
     id: t.exposeID('id'),
     type: t.string({ resolve: ({ payload }) => payload.type }),
-    threadId: t.id({ nullable: true, resolve: ({ payload }) => payload.threadId }),
+    claimId: t.id({
+      nullable: true,
+      resolve: ({ payload }) => ('claimId' in payload ? payload.claimId : null),
+    }),
+    threadId: t.id({
+      nullable: true,
+      resolve: ({ payload }) => ('threadId' in payload ? payload.threadId : null),
+    }),
   }),
 });
 

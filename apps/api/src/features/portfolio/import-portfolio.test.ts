@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { removeFolder, temporaryFolder } from '@insurance/test-support/demo';
 import { inventedContracts, writeGdvFile } from '@insurance/test-support/gdv';
 import { afterAll, expect, test } from 'vitest';
+import { submitClaim } from '../../../test/claiming.ts';
 import { useApi } from '../../../test/harness.ts';
 import { gdvFile, importPortfolio } from './index.ts';
 
@@ -158,6 +159,7 @@ test('a contract moves to another customer without its documents', async () => {
   const query = '{ me { contracts { number } documents { nodes { id } } } }';
   const { me: before } = await former(query);
   const [{ number }] = before.contracts;
+  await submitClaim(former);
   const documentsOf = async ({ id }) =>
     api.sql('select from documents where contract_id = $1', [id]);
   expect(await documentsOf(await stored('contracts', number))).not.toHaveLength(0);
@@ -169,6 +171,8 @@ test('a contract moves to another customer without its documents', async () => {
   expect(moved.customer_id).toBe((await stored('customers', 'J1')).id);
   expect(await documentsOf(moved)).toHaveLength(0);
   expect((await former(query)).me).toEqual({ contracts: [], documents: before.documents });
+  const { claims } = (await former('{ me { claims { nodes { contractId contractNumber } } } }')).me;
+  expect(claims.nodes).toEqual([{ contractId: null, contractNumber: number }]);
 });
 
 test('two imports at once add each row once', async () => {

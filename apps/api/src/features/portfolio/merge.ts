@@ -28,6 +28,9 @@ const detachHelp = [
   sql`delete from service_cards held using ${ofMovedContract}`,
 ];
 
+// Claims stay with the person who reported them.
+const detachClaims = sql`update claims held set contract_id = null from ${ofMovedContract}`;
+
 const steps = {
   agencies: [add('agencies', ['id', 'number', 'name'])],
   customers: [
@@ -39,6 +42,7 @@ const steps = {
     add('contracts', ['customer_id', 'number', ...contractColumns]),
     detachDocuments,
     ...detachHelp,
+    detachClaims,
     change(
       'contracts',
       ['customer_id', ...contractColumns],

@@ -1,11 +1,12 @@
 import { caseworkers } from '@insurance/domain/staff-rules';
 import { cleanLine, compact } from '@insurance/domain/text';
-import { workKinds, workStates } from '@insurance/domain/work-items';
+import { canMoveByHand, workKinds, workStates } from '@insurance/domain/work-items';
 import type { Staff } from '../../db/actors.ts';
 import { outcome } from '../../graphql/builder.ts';
 import { idArg, page, pageArgs } from '../../graphql/pages.ts';
 import { builder, forRoles, WorkItem, WorkItemOutcome } from '../../graphql/staff-builder.ts';
 import { connectionType } from '../../graphql/wrappers.ts';
+import { refusal } from '../../refusal.ts';
 import { recordFileOpened } from '../audit/index.ts';
 import { advanceWorkItem, lockWorkItem } from './change-state.ts';
 import { customerReads, maxFound } from './find-customers.ts';
@@ -24,8 +25,15 @@ WorkItem.implement({
     kind: t.expose('kind', { type: WorkKind, extensions }),
     state: t.expose('state', { type: WorkState, extensions }),
     urgent: t.exposeBoolean('urgent', { extensions }),
-    since: t.expose('since', { type: 'DateTime', extensions, description: 'When it entered its state.' }),
-    version: t.exposeInt('version', { extensions, description: 'Send it back as `seenVersion` in a write.' }),
+    since: t.expose('since', {
+      type: 'DateTime',
+      extensions,
+      description: 'When it entered its state.',
+    }),
+    version: t.exposeInt('version', {
+      extensions,
+      description: 'Send it back as `seenVersion` in a write.',
+    }),
     customer: t.field({ type: 'Customer', extensions, resolve: (item) => item }),
   }),
 });
@@ -109,9 +117,11 @@ builder.mutationField('moveWorkItem', (t) =>
       outcome(async () => {
         const { caller, read } = context;
         const id = idArg(input.workItemId);
-        await context.write(async (tx) =>
-          advanceWorkItem(tx, await lockWorkItem(tx, caller, id), input),
-        );
+        await context.write(async (tx) => {
+          const item = await lockWorkItem(tx, caller, id);
+          if (!canMoveByHand(item.kind)) throw refusal('NOT_ALLOWED');
+          await advanceWorkItem(tx, item, input);
+        });
         return read.one(workItemInQueue, { queue: queueOf(caller), id });
       }),
   }),

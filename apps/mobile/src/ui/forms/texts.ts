@@ -1,6 +1,7 @@
 import { codeRules, passwordRules, signInRules } from '@insurance/domain/access-rules';
 import { fileProblemTexts } from '@insurance/domain/file-texts';
 import { legalRules } from '@insurance/domain/legal-rules';
+import { claimRules } from '@insurance/domain/claim-rules';
 import type { ProblemCode } from '@insurance/domain/problems';
 import { defineTexts } from '../../language/define-texts';
 
@@ -26,6 +27,13 @@ export const useProblemTexts = defineTexts<FormText>('problems', {
     NO_LEGAL_COVER: 'You have no active legal-expenses cover today.',
     CALLBACK_IN_PAST: 'Choose a time that is still to come.',
     CALLBACK_TOO_LATE: `Choose a day within the next ${legalRules.daysAhead} days.`,
+    OUTSIDE_COVER:
+      'This contract gave no cover at that time. Check the date, or choose another contract.',
+    DESCRIPTION_TOO_SHORT: `Please tell us a little more: at least ${claimRules.descriptionMinLength} characters.`,
+    NOTHING_TO_SEND: 'Write something or add a file.',
+    CLAIM_CLOSED:
+      'This claim has been decided, so nothing can be added. Please write to your agency.',
+    CLAIM_FULL: 'This claim cannot take further additions. Please write to your agency.',
     IBAN_COUNTRY: 'An IBAN starts with two letters for the country, such as DE.',
     IBAN_LENGTH: 'This IBAN is too short or too long. A German one has 22 characters.',
     IBAN_INVALID: 'This IBAN has a typing mistake. Please compare it with your bank card.',
@@ -73,6 +81,14 @@ export const useProblemTexts = defineTexts<FormText>('problems', {
     NO_LEGAL_COVER: 'Sie haben heute keinen aktiven Rechtsschutz.',
     CALLBACK_IN_PAST: 'Wählen Sie eine Zeit, die noch vor Ihnen liegt.',
     CALLBACK_TOO_LATE: `Wählen Sie einen Tag in den nächsten ${legalRules.daysAhead} Tagen.`,
+    OUTSIDE_COVER:
+      'Zu dieser Zeit bestand aus diesem Vertrag kein Schutz. Prüfen Sie das Datum oder wählen Sie einen anderen Vertrag.',
+    DESCRIPTION_TOO_SHORT: `Bitte schreiben Sie etwas mehr: mindestens ${claimRules.descriptionMinLength} Zeichen.`,
+    NOTHING_TO_SEND: 'Schreiben Sie etwas oder fügen Sie eine Datei hinzu.',
+    CLAIM_CLOSED:
+      'Über diesen Schaden ist entschieden, ergänzen lässt sich nichts mehr. Bitte schreiben Sie Ihrer Agentur.',
+    CLAIM_FULL:
+      'Dieser Schaden nimmt keine weiteren Ergänzungen auf. Bitte schreiben Sie Ihrer Agentur.',
     IBAN_COUNTRY: 'Eine IBAN beginnt mit zwei Buchstaben für das Land, etwa DE.',
     IBAN_LENGTH: 'Diese IBAN ist zu kurz oder zu lang. Eine deutsche hat 22 Zeichen.',
     IBAN_INVALID:

@@ -1,11 +1,13 @@
 import { useCallback } from 'react';
 import { read } from '../../api/client.ts';
 import { graphql } from '../../api/graphql.ts';
+import { ForClerks } from '../../api/role.ts';
 import { useLive } from '../../api/use-live.ts';
 import { Facts } from '../../ui/Facts.tsx';
 import { useFormats } from '../../ui/i18n.ts';
 import { Initials, Tag } from '../../ui/marks.tsx';
 import { Missing } from '../../ui/states.tsx';
+import { CustomerClaims } from '../claims/index.ts';
 import { contractFields, Contracts } from '../contracts/index.ts';
 import styles from './profile.module.css';
 import { useTexts } from './texts.ts';
@@ -84,6 +86,9 @@ export function CustomerFile({ customerId }: { customerId: string }) {
         ]}
       />
       <Contracts contracts={customer.contracts} />
+      <ForClerks>
+        <CustomerClaims customerId={customerId} />
+      </ForClerks>
     </div>
   );
 }

@@ -1,4 +1,4 @@
-import { stateAfter } from '@insurance/domain/work-items';
+import { canMoveByHand, stateAfter } from '@insurance/domain/work-items';
 import { Button } from '@mantine/core';
 import { Check, RotateCcw } from 'lucide-react';
 import type { ReactNode, Ref } from 'react';
@@ -24,7 +24,9 @@ interface ItemHeaderProps {
 export function ItemHeader({ item, work, headingRef, children }: ItemHeaderProps) {
   const t = useTexts();
   const format = useFormats();
-  const offered = moves.filter((action) => stateAfter(item.state, action));
+  const offered = moves.filter(
+    (action) => canMoveByHand(item.kind) && stateAfter(item.state, action),
+  );
 
   const move = (action: (typeof moves)[number]) =>
     void work.perform(action, async (seen) =>

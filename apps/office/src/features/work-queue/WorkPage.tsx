@@ -56,7 +56,8 @@ export function WorkPage({ clerkId }: { clerkId: string }) {
   function onPerformed(item: Item, action: WorkAction) {
     setLatest({ item, action });
     if (openNow.current !== item.id) return;
-    if (action === 'REOPEN') navigate(addressOf('NEEDS_ACTION', item.id), { replace: true });
+    if (action === 'REOPEN' || action === 'START_REVIEW')
+      navigate(addressOf('NEEDS_ACTION', item.id), { replace: true });
     else navigate(addressOf(list, (next ?? previous)?.id));
   }
 

@@ -4,6 +4,13 @@ import { graphql } from '../../api/graphql.ts';
 import type { ItemSummary, ItemWork } from '../../api/item-work.ts';
 import { caseFields, CaseSheet, Dispatch, summariseCase } from '../assistance/index.ts';
 import {
+  ClaimActions,
+  claimDetail,
+  claimSummary,
+  ClaimTimeline,
+  summariseClaim,
+} from '../claims/index.ts';
+import {
   Composer,
   conversationDetail,
   conversationSummary,
@@ -33,12 +40,13 @@ export const kindSummaries = graphql(
     fragment KindSummaries on WorkItem {
       kind
       ...ChangeSummary
+      ...ClaimSummary
       ...ConversationSummary
       ...CaseFields
       ...LegalSummary
     }
   `,
-  [changeSummary, conversationSummary, caseFields, legalSummary],
+  [claimSummary, changeSummary, conversationSummary, caseFields, legalSummary],
 );
 
 /** Fetched with the item's version, so a clerk never confirms a version without seeing its content. */
@@ -47,12 +55,13 @@ export const kindDetails = graphql(
     fragment KindDetails on WorkItem {
       kind
       ...ChangeDetail
+      ...ClaimDetail
       ...ConversationDetail
       ...CaseFields
       ...LegalDetail
     }
   `,
-  [changeDetail, conversationDetail, caseFields, legalDetail],
+  [claimDetail, changeDetail, conversationDetail, caseFields, legalDetail],
 );
 
 type Summarised = ResultOf<typeof kindSummaries>;
@@ -83,6 +92,13 @@ const kinds: Record<Summarised['kind'], Kind> = {
     view: (item, work) => ({
       timeline: <ChangeComparison item={item} work={work} />,
       composer: <ChangeDecision item={item} work={work} />,
+    }),
+  },
+  CLAIM: {
+    summary: summariseClaim,
+    view: (item, work) => ({
+      timeline: <ClaimTimeline item={item} work={work} />,
+      composer: <ClaimActions item={item} work={work} />,
     }),
   },
   MESSAGE: {

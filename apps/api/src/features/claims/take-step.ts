@@ -1,0 +1,50 @@
+import { claimStateAfter, type ClaimStep } from '@insurance/domain/claim-rules';
+import type { Transaction } from '../../db/database.ts';
+import { refusal } from '../../refusal.ts';
+
+interface Step {
+  customerId: string;
+  claimId: string;
+  id: string;
+  step: ClaimStep;
+  authorName?: string;
+  text?: string | null;
+  items?: string[];
+  amountCents?: number;
+}
+
+/** Moves a claim by the transition table, and writes the step into its timeline. */
+export async function takeStep({ db, now }: Transaction, taken: Step) {
+  const { customerId, claimId, step } = taken;
+  const key = { customer_id: customerId, id: claimId };
+  const claim = await db
+    .selectFrom('claims')
+    .select(['state', 'updated_at'])
+    .where((eb) => eb.and(key))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  const state = claimStateAfter(claim.state, step);
+  if (!state) throw refusal(step === 'ADD_INFORMATION' ? 'CLAIM_CLOSED' : 'NOT_ALLOWED');
+
+  // Times rise strictly within a claim, so its order holds even where servers' clocks differ.
+  const at = new Date(Math.max(now.getTime(), claim.updated_at.getTime() + 1));
+  await db
+    .updateTable('claims')
+    .set({ state, updated_at: at })
+    .where((eb) => eb.and(key))
+    .execute();
+  await db
+    .insertInto('claim_events')
+    .values({
+      customer_id: customerId,
+      id: taken.id,
+      claim_id: claimId,
+      step,
+      happened_at: at,
+      author_name: taken.authorName,
+      text: taken.text,
+      requested_items: taken.items,
+      amount_cents: taken.amountCents,
+    })
+    .execute();
+}

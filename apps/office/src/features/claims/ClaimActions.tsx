@@ -1,0 +1,86 @@
+import type { ClerkWords } from '@insurance/domain/claim-forms';
+import { claimStateAfter, clerkActions, type ClerkAction } from '@insurance/domain/claim-rules';
+import { cleanText } from '@insurance/domain/text';
+import { Button } from '@mantine/core';
+import { useState } from 'react';
+import { pick, write } from '../../api/client.ts';
+import { subjectOf, type ItemWork } from '../../api/item-work.ts';
+import { KeyHint, useShortcut } from '../../ui/shortcuts.tsx';
+import styles from './claims.module.css';
+import { keep, type Decision } from './decision-draft.ts';
+import { DecisionDialog } from './DecisionDialog.tsx';
+import { actMutation, type ClaimItem } from './queries.ts';
+import { useTexts } from './texts.ts';
+
+const keys = { START_REVIEW: 'v', REQUEST_INFORMATION: 'r', SETTLE: 's', REJECT: 'x' } as const;
+
+interface ActionProps {
+  action: ClerkAction;
+  work: ItemWork;
+  onPress: () => void;
+}
+
+function Action({ action, work, onPress }: ActionProps) {
+  const t = useTexts();
+  useShortcut(keys[action], onPress);
+  return (
+    <Button
+      variant={action === 'SETTLE' ? 'filled' : 'default'}
+      loading={work.pending === action}
+      onClick={onPress}
+    >
+      {t(action)}
+      <KeyHint keys={keys[action].toUpperCase()} />
+    </Button>
+  );
+}
+
+export function ClaimActions({ item, work }: { item: ClaimItem; work: ItemWork }) {
+  const t = useTexts();
+  const claim = subjectOf(item.report);
+  const [decision, setDecision] = useState<Decision>();
+  const offered = clerkActions.filter((action) => claimStateAfter(claim.state, action));
+  if (offered.length === 0) return <p className={styles.actions}>{t('decided')}</p>;
+
+  function open(chosen: Decision) {
+    keep(work, chosen, {});
+    setDecision(chosen);
+  }
+
+  function send(action: ClerkAction, words?: ClerkWords) {
+    setDecision(undefined);
+    // Starting a review says nothing, and the item's version keeps it from happening twice.
+    const id = words ? work.idFor(cleanText(work.draft)) : crypto.randomUUID();
+    void work.perform(
+      action,
+      async (seen) =>
+        pick(
+          await write(actMutation, { input: { ...seen, id, action, ...words } }),
+          (data) => data.actOnClaim,
+        ),
+      { sendsDraft: words !== undefined },
+    );
+  }
+
+  return (
+    <div className={styles.actions}>
+      {offered.map((action) => (
+        <Action
+          key={action}
+          action={action}
+          work={work}
+          onPress={() => (action === 'START_REVIEW' ? send(action) : open(action))}
+        />
+      ))}
+      {decision && (
+        <DecisionDialog
+          decision={decision}
+          claim={claim}
+          work={work}
+          onSend={(words) => send(decision, words)}
+          onClose={() => setDecision(undefined)}
+        />
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,4 @@
+export { ClaimActions } from './ClaimActions.tsx';
+export { ClaimTimeline } from './ClaimTimeline.tsx';
+export { CustomerClaims } from './CustomerClaims.tsx';
+export { claimDetail, claimSummary, summariseClaim } from './queries.ts';

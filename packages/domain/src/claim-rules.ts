@@ -1,0 +1,75 @@
+import type { ContractKind } from './contracts.ts';
+
+export const claimRules = {
+  placeMaxLength: 200,
+  descriptionMinLength: 20,
+  textMaxLength: 10_000,
+  /** A timeline is read whole, so the customer cannot lengthen it without end. */
+  events: 200,
+  requestedItems: 20,
+  requestedItemMaxLength: 300,
+  largestAmountCents: 2_000_000_000,
+  /** A phone's clock may run a little ahead of the server's. */
+  clockAheadSeconds: 5 * 60,
+  draftDays: 30,
+  draftWarningDays: 7,
+} as const;
+
+export const claimStates = [
+  'SUBMITTED',
+  'IN_REVIEW',
+  'INFO_REQUESTED',
+  'SETTLED',
+  'REJECTED',
+] as const;
+export type ClaimState = (typeof claimStates)[number];
+
+export const clerkActions = ['START_REVIEW', 'REQUEST_INFORMATION', 'SETTLE', 'REJECT'] as const;
+export type ClerkAction = (typeof clerkActions)[number];
+
+/** Each entry of a timeline is named after the step that made it. */
+export const claimSteps = ['SUBMIT', 'ADD_INFORMATION', ...clerkActions] as const;
+export type ClaimStep = (typeof claimSteps)[number];
+
+const whileOpen = {
+  REQUEST_INFORMATION: 'INFO_REQUESTED',
+  SETTLE: 'SETTLED',
+  REJECT: 'REJECTED',
+} as const;
+
+/** The API enforces this, and the buttons of the app and the back office come from it. */
+const claimTransitions: Record<ClaimState, Partial<Record<ClaimStep, ClaimState>>> = {
+  SUBMITTED: { ...whileOpen, ADD_INFORMATION: 'SUBMITTED', START_REVIEW: 'IN_REVIEW' },
+  IN_REVIEW: { ...whileOpen, ADD_INFORMATION: 'IN_REVIEW' },
+  INFO_REQUESTED: { ...whileOpen, ADD_INFORMATION: 'IN_REVIEW', START_REVIEW: 'IN_REVIEW' },
+  SETTLED: {},
+  REJECTED: {},
+};
+
+export const claimStateAfter = (state: ClaimState, step: ClaimStep) =>
+  claimTransitions[state][step];
+
+export const isOpenClaim = (state: ClaimState) => Object.keys(claimTransitions[state]).length > 0;
+
+export const isCustomersStep = (step: ClaimStep) => step === 'SUBMIT' || step === 'ADD_INFORMATION';
+
+export function whoseTurn(state: ClaimState) {
+  if (!isOpenClaim(state)) return null;
+  return state === 'INFO_REQUESTED' ? 'CUSTOMER' : 'AGENCY';
+}
+
+/**
+ * The agency's requests that the customer has not answered, of a timeline that has its oldest first.
+ */
+export function openRequests<Event extends { step: ClaimStep }>(events: readonly Event[]) {
+  const lastOther = events.map(({ step }) => step === 'REQUEST_INFORMATION').lastIndexOf(false);
+  return events.slice(lastOther + 1);
+}
+
+/** Under these the money often goes to someone else: the injured party, a workshop or a lawyer. */
+export const mayPayOthers = (kind: ContractKind) =>
+  kind === 'LIABILITY' || kind === 'MOTOR' || kind === 'LEGAL';
+
+/** Whole days until a draft is discarded, counted from its last change. Zero or less: it is due. */
+export const draftDaysLeft = (savedAt: number, now: number) =>
+  Math.ceil(claimRules.draftDays - (now - savedAt) / 86_400_000);
