@@ -1,0 +1,66 @@
+import { hash } from 'node:crypto';
+import { signInRules } from '@insurance/domain/access-rules';
+import { expect, test } from 'vitest';
+import { useApi } from '../harness.ts';
+import { runSchedule } from './schedule.ts';
+
+const api = useApi();
+
+const schedules = Number(process.env.SCHEDULES ?? 15);
+const firstSeed = Number(process.env.FIRST_SEED ?? 1);
+
+const stored = `
+  with written as (
+    select id, body as text from messages
+  )
+  select text, array(
+    select name || ' ' || upload_hash from attachments a join files f on f.id = a.file_id
+    where a.owner_id = written.id order by position
+  ) as files
+  from written where text like $1 order by text`;
+
+test(
+  `over ${schedules} schedules of faults and restarts, all that is sent arrives exactly once`,
+  { timeout: 60_000 + schedules * 5000 },
+  async () => {
+    const expired = await api.customer();
+    api.advance(signInRules.accessTokenSeconds + 60);
+    const tokens = { expired, valid: await api.customer() };
+    const { me } = await tokens.valid('{ me { contracts { id kind } threads { nodes { id } } } }');
+    const contractId = me.contracts.find(({ kind }) => kind === 'HOME').id;
+    const inputs = {
+      message: (body) => ({ threadId: me.threads.nodes[0].id, subject: null, body }),
+      document: (note) => ({ category: 'PROOF', contractId, note }),
+    };
+    // What the nightly sweep does to a job that has waited 45 days.
+    const sweep = () => api.sql('delete from files where unattached_since is not null');
+    const seen = {};
+
+    for (let seed = firstSeed; seed < firstSeed + schedules; seed++) {
+      await api.sql('delete from rate_limits');
+      if (seed % 100 === 0) tokens.valid = await api.customer();
+      const world = { url: api.url, tokens, inputs, sweep, seen };
+      const { items, phone } = await runSchedule(seed, world);
+
+      const wanted = items.map(({ text, files }) => ({
+        text,
+        files: files.map(({ name, content }) => `${name} ${hash('sha256', content, 'base64url')}`),
+      }));
+      expect(await api.sql(stored, [`Schedule ${seed},%`]), `seed ${seed}`).toEqual(wanted);
+      const files = await api.sql('select name from files where name like $1', [`${seed}-%`]);
+      expect(files, `files of seed ${seed}`).toHaveLength(items.flatMap((it) => it.files).length);
+      const leftOver = [...phone.disk.records.keys(), ...phone.disk.files.keys()];
+      expect(leftOver, `left on the phone by seed ${seed}`).toEqual([]);
+    }
+
+    if (process.env.SCHEDULES) console.table(seen);
+    else {
+      expect(Object.keys(seen)).toEqual(
+        expect.arrayContaining([
+          ...['dropped request', 'dropped reply', '5xx before the server', '5xx after the server'],
+          ...['401', 'FILE_MISSING', 'restart', 'offline', 'Retry', 'Edit'],
+        ]),
+      );
+    }
+  },
+);
