@@ -1,11 +1,26 @@
+import { cp } from 'node:fs/promises';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
+
+/** pdf.js fetches these by name when a PDF needs them: fonts, and the decoders for faxes and scans. */
+const pdfjsData: Plugin = {
+  name: 'pdfjs-data',
+  async writeBundle({ dir = 'dist' }) {
+    const root = import.meta.resolve('pdfjs-dist/package.json');
+    const filter = (path: string) => !/\.wasm$|quickjs/i.test(path);
+    for (const folder of ['cmaps', 'standard_fonts', 'wasm']) {
+      await cp(new URL(folder, root), `${dir}/pdfjs/${folder}`, { recursive: true, filter });
+    }
+  },
+};
+
+const api = { target: process.env.API_URL ?? 'http://127.0.0.1:4000' };
 
 export default defineConfig({
   base: '/office/',
-  plugins: [react()],
+  plugins: [react(), pdfjsData],
   build: { chunkSizeWarningLimit: 900 },
   server: {
-    proxy: { '/office/graphql': { target: process.env.API_URL ?? 'http://127.0.0.1:4000' } },
+    proxy: { '/office/graphql': api, '/office/files': api, '/office/pdfjs': api, '/files': api },
   },
 });

@@ -26,3 +26,15 @@ export async function markDocumentRead(customer, id) {
   }`;
   return (await customer(query, { id })).markDocumentRead;
 }
+
+/** A clerk's upload for a customer. Gives the file's id. */
+export async function uploadedByClerk(url, clerk, customerId, content = pdf()) {
+  const { customer } = await clerk(`{ customer(id: "${customerId}") { uploadTicket } }`);
+  const ticket = { accessToken: customer.uploadTicket };
+  return (await uploadFile(url, ticket, content, { path: '/office/files' })).id;
+}
+
+const publish = mutation('publishDocument', 'PublishDocumentInput');
+export const publishDocument = (clerk, input) =>
+  publish(clerk, { type: 'LETTER', title: 'Bestätigung', ...input });
+export const retractDocument = mutation('retractDocument', 'RetractDocumentInput');

@@ -7,6 +7,7 @@ import type {
   PaymentInterval,
 } from '@insurance/domain/contracts';
 import type { DocumentCategory, DocumentType } from '@insurance/domain/document-rules';
+import type { StoredMime } from '@insurance/domain/file-rules';
 import type { Sender } from '@insurance/domain/inbox-rules';
 import type { OpeningPeriod } from '@insurance/domain/opening-hours';
 import type { PushPayload, PushPlatform } from '@insurance/domain/push';
@@ -135,7 +136,7 @@ export interface Tables
   files: CustomerRow & {
     key: string;
     name: string;
-    mime: string;
+    mime: StoredMime;
     size_bytes: number;
     source: Generated<'CUSTOMER' | 'INSURER'>;
     upload_hash: string | null;

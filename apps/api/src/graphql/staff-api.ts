@@ -2,6 +2,7 @@ import '../features/access/staff-schema.ts';
 import '../features/assistance/staff-schema.ts';
 import '../features/claims/staff-schema.ts';
 import '../features/contracts/staff-schema.ts';
+import '../features/documents/staff-schema.ts';
 import '../features/files/staff-schema.ts';
 import '../features/inbox/staff-schema.ts';
 import '../features/insurer/staff-schema.ts';

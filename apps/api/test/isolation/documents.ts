@@ -1,5 +1,10 @@
 import { expect } from 'vitest';
-import { markDocumentRead } from '../uploading.ts';
+import {
+  markDocumentRead,
+  publishDocument,
+  retractDocument,
+  uploadedByClerk,
+} from '../uploading.ts';
 
 async function newestDocument({ customer }) {
   const { me } = await customer('{ me { documents(type: INVOICE) { nodes { id contractId } } } }');
@@ -23,4 +28,49 @@ export const customer = {
     attempt: ({ customer }, id) => markDocumentRead(customer, id),
     ownerGets: { document: { read: true } },
   },
+};
+
+// These writes take several ids. Each case varies one, and takes the others from here.
+let others;
+let url;
+
+async function draft({ customer: { customerId }, clerk }, api) {
+  others = { customerId, id: await uploadedByClerk(api.url, clerk, customerId) };
+  return others;
+}
+
+async function published(owner, api) {
+  await publishDocument(owner.clerk, await draft(owner, api));
+  return others;
+}
+
+const varying = (write, arrange, field) => ({
+  id: async (owner, api) => (await arrange(owner, api))[field],
+  attempt: ({ clerk }, id) => write(clerk, { ...others, [field]: id }),
+  ownerGets: { problems: [] },
+});
+
+export const staff = {
+  'Customer.documents(contractId)': {
+    ...customer['Customer.documents(contractId)'],
+    attempt: ({ clerk, customer }, id) =>
+      clerk(`{ me: customer(id: "${customer.customerId}") {
+        documents(contractId: "${id}") { nodes { type } }
+      } }`),
+  },
+  'Mutation.publishDocument(input.id)': varying(publishDocument, draft, 'id'),
+  'Mutation.publishDocument(input.customerId)': varying(publishDocument, draft, 'customerId'),
+  'Mutation.publishDocument(input.contractId)': {
+    async id(owner, api) {
+      url = api.url;
+      return (await newestDocument(owner)).contractId;
+    },
+    async attempt({ clerk, customer: { customerId } }, contractId) {
+      const id = await uploadedByClerk(url, clerk, customerId);
+      return publishDocument(clerk, { id, customerId, contractId });
+    },
+    ownerGets: { problems: [] },
+  },
+  'Mutation.retractDocument(input.id)': varying(retractDocument, published, 'id'),
+  'Mutation.retractDocument(input.customerId)': varying(retractDocument, published, 'customerId'),
 };

@@ -8,14 +8,20 @@ interface DialogProps {
   onClose: () => void;
   /** Slides in from the edge, at full height. */
   side?: boolean;
+  /** Room for a page or a photo. */
+  wide?: boolean;
   children: ReactNode;
 }
 
-export function Dialog({ side = false, ...props }: DialogProps) {
+export function Dialog({ side = false, wide = false, ...props }: DialogProps) {
   const t = useTexts();
   const shared = {
     ...props,
     closeButtonProps: { 'aria-label': t('close'), size: 48, iconSize: 20 },
   };
-  return side ? <Drawer position="right" size="sm" {...shared} /> : <Modal centered {...shared} />;
+  return side ? (
+    <Drawer position="right" size="sm" {...shared} />
+  ) : (
+    <Modal centered size={wide ? '68rem' : 'md'} {...shared} />
+  );
 }

@@ -16,7 +16,7 @@ export async function storePdf(files: FileStore, pdf: Uint8Array) {
   const id = randomUUID();
   const key = `documents/${id}.pdf`;
   await files.put(key, pdf);
-  return { id, key, mime: 'application/pdf', size_bytes: pdf.length };
+  return { id, key, mime: 'application/pdf' as const, size_bytes: pdf.length };
 }
 
 export async function publishDocument(
@@ -26,7 +26,7 @@ export async function publishDocument(
 ) {
   await db
     .insertInto('files')
-    .values({ ...file, customer_id: customerId, name: storedName(title, 'application/pdf') })
+    .values({ ...file, customer_id: customerId, name: storedName(title, file.mime) })
     .execute();
   await db
     .insertInto('documents')

@@ -23,6 +23,10 @@ const Push = builder.objectRef<RowOf<typeof storedPushes>>('Push').implement({
       nullable: true,
       resolve: ({ payload }) => ('threadId' in payload ? payload.threadId : null),
     }),
+    documentId: t.id({
+      nullable: true,
+      resolve: ({ payload }) => ('documentId' in payload ? payload.documentId : null),
+    }),
   }),
 });
 

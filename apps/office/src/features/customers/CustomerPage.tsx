@@ -6,6 +6,7 @@ import { ForClerks } from '../../api/role.ts';
 import { useLive } from '../../api/use-live.ts';
 import { Card, Page } from '../../ui/Page.tsx';
 import { Blank, Missing } from '../../ui/states.tsx';
+import { CustomerDocuments } from '../documents/index.ts';
 import { CustomerFile } from '../profile/index.ts';
 import { CustomerItems } from '../work-queue/index.ts';
 import styles from './customers.module.css';
@@ -37,7 +38,9 @@ export function CustomerPage({ id }: { id: string }) {
             <Card title={t('items')}>
               <CustomerItems customerId={id} />
             </Card>
-            <ForClerks>{null}</ForClerks>
+            <ForClerks>
+              <CustomerDocuments customerId={id} />
+            </ForClerks>
           </div>
         </div>
       )}

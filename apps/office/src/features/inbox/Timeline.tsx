@@ -7,6 +7,7 @@ import { useLive } from '../../api/use-live.ts';
 import { useFormats } from '../../ui/i18n.ts';
 import { Initials, Tag } from '../../ui/marks.tsx';
 import { Stale } from '../../ui/states.tsx';
+import { Attachments } from '../files/index.ts';
 import styles from './inbox.module.css';
 import { olderMessagesQuery, type Conversation, type Message } from './queries.ts';
 import { useTexts } from './texts.ts';
@@ -14,7 +15,7 @@ import { useTexts } from './texts.ts';
 function Entry({ message, work }: { message: Message; work: ItemWork }) {
   const t = useTexts();
   const format = useFormats();
-  const { sentAt } = message;
+  const { sentAt, receipt } = message;
   const ours = message.sender === 'AGENCY';
   const name = ours ? (message.authorName ?? t('agency')) : work.customerName;
   const isNew = Date.parse(sentAt) > Date.parse(work.seenUntil);
@@ -29,9 +30,18 @@ function Entry({ message, work }: { message: Message; work: ItemWork }) {
           </time>
           {isNew && <Tag tone="warning">{t('new')}</Tag>}
         </p>
-        <p className={styles.body} dir="auto">
-          {message.body}
-        </p>
+        {receipt && (
+          <p className={styles.receipt}>
+            <Tag tone="info">{t(receipt.category)}</Tag>
+            {receipt.contractNumber && t('forContract', { number: receipt.contractNumber })}
+          </p>
+        )}
+        {message.body && (
+          <p className={styles.body} dir="auto">
+            {message.body}
+          </p>
+        )}
+        <Attachments files={message.attachments} />
       </div>
     </li>
   );

@@ -28,6 +28,7 @@
   }
 }
 .content {
+  flex: 1;
   min-width: 0;
   max-width: 40rem;
 }
@@ -41,6 +42,13 @@
     color: var(--muted);
     font-size: 0.8125rem;
   }
+}
+.receipt {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0.25rem 0.5rem;
+  margin-bottom: 0.5rem;
 }
 .body {
   width: fit-content;

@@ -1,6 +1,7 @@
 import type { ResultOf } from 'gql.tada';
 import { graphql, workOutcomeFields } from '../../api/graphql.ts';
 import { subjectOf, type ItemSummary } from '../../api/item-work.ts';
+import { attachmentFields } from '../files/index.ts';
 
 export const conversationSummary = graphql(`
   fragment ConversationSummary on WorkItem {
@@ -20,21 +21,31 @@ export function summariseConversation(item: ResultOf<typeof conversationSummary>
   return { subject, preview: preview.text, previewIsOurs: preview.sender === 'AGENCY', updatedAt };
 }
 
-const messagePage = graphql(`
-  fragment MessagePage on MessageConnection {
-    nodes {
-      id
-      sender
-      authorName
-      body
-      sentAt
+const messagePage = graphql(
+  `
+    fragment MessagePage on MessageConnection {
+      nodes {
+        id
+        sender
+        authorName
+        body
+        sentAt
+        receipt {
+          category
+          contractNumber
+        }
+        attachments {
+          ...AttachmentFields
+        }
+      }
+      pageInfo {
+        endCursor
+        hasNextPage
+      }
     }
-    pageInfo {
-      endCursor
-      hasNextPage
-    }
-  }
-`);
+  `,
+  [attachmentFields],
+);
 
 export type Message = ResultOf<typeof messagePage>['nodes'][number];
 

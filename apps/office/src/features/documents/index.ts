@@ -1,0 +1,1 @@
+export { CustomerDocuments } from './CustomerDocuments.tsx';
