@@ -685,6 +685,7 @@ type ProfileValues {
 
 type Push {
   claimId: ID
+  documentId: ID
   id: ID!
   threadId: ID
   type: String!

@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { open } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import type { StoredMime } from '@insurance/domain/file-rules';
@@ -26,6 +27,25 @@ async function wholePdf({ path, sizeBytes }: Received): Promise<Content> {
   return { mime: 'application/pdf', sizeBytes, open: () => createReadStream(path) };
 }
 
+const maxHeicBoxes = 100;
+
+/**
+ * The HEIC decoder draws missing tiles as blank and says nothing. But the file is a row of boxes
+ * that state their lengths, and the one with the pixels (`mdat`) has to end within it.
+ */
+async function checkHeicIsWhole({ path, sizeBytes }: Received) {
+  await using file = await open(path);
+  const header = Buffer.alloc(16);
+  for (let start = 0, boxes = 0; start < sizeBytes && boxes < maxHeicBoxes; boxes++) {
+    await file.read(header, 0, header.length, start);
+    const short = header.readUInt32BE(0);
+    // 1 announces a 64-bit length, and 0 stands for the rest of the file.
+    start += short === 1 ? Number(header.readBigUInt64BE(8)) : short || sizeBytes - start;
+    if (header.toString('latin1', 4, 8) === 'mdat' && start <= sizeBytes) return;
+  }
+  throw refusal('FILE_DAMAGED', 'file');
+}
+
 /** What is kept of an upload: a PDF as it came, a picture drawn anew. */
 export async function contentToStore(upload: Received): Promise<Content> {
   const { ext } = (await fileTypeFromFile(upload.path)) ?? {};
@@ -33,6 +53,7 @@ export async function contentToStore(upload: Received): Promise<Content> {
   if (ext !== 'jpg' && ext !== 'png' && ext !== 'apng' && ext !== 'heic') {
     throw refusal('FILE_TYPE', 'file');
   }
+  if (ext === 'heic') await checkHeicIsWhole(upload);
   // Loaded on first use: the image library would add to the start of every command.
   const { redraw } = await import('./photos.ts');
   const { mime, bytes } = await redraw(upload.path, ext === 'apng' ? 'png' : ext);
