@@ -28,7 +28,7 @@ test('check 11, agency reply: a push arrives and the thread shows unread 1', asy
   await expect(row(page, 'Umzug')).not.toContainText('unread');
 });
 
-test('a server error keeps the text, and a message whose reply was lost arrives once', async ({
+test('a message whose reply was lost is shown as not sent, and arrives once', async ({
   page,
   demo,
 }) => {
@@ -42,13 +42,13 @@ test('a server error keeps the text, and a message whose reply was lost arrives 
     await route.fulfill({ status: 502, body: 'Bad gateway' });
   });
   await button(page, 'Send').click();
-  await expect(page.getByRole('alert')).toContainText('Please try again');
-  await expect(field(page, 'Message')).toHaveValue('Bitte rufen Sie mich an.');
+  await expect(shown(page, 'Not sent yet. That did not work')).toBeVisible();
+  await expect(shown(page, 'Bitte rufen Sie mich an.')).toBeVisible();
   await expectAccessible(page, 'app-send-failed');
 
-  await page.unroute('/graphql');
-  await button(page, 'Send').click();
-  await expect(heading(page, 'Bitte rufen Sie mich an.')).toBeVisible();
+  await button(page, 'Retry').dblclick();
+  await page.unrouteAll({ behavior: 'wait' });
+  await expect(heading(page, 'Bitte rufen Sie mich an.')).toBeVisible({ timeout: 30_000 });
   const { me } = await (
     await signInCustomer(demo.url, '10000002')
   )('{ me { threads { nodes { messages { nodes { body } } } } } }');

@@ -24,10 +24,10 @@ test('empty, failed and offline are told apart, and each recovers', async ({ pag
   await openTab(page, 'Home');
   await button(page, 'Message').click();
   await field(page, 'Message').fill('Aus dem Tunnel');
-  await expect(button(page, 'Send')).toBeDisabled();
+  await button(page, 'Send').click();
+  await expect(shown(page, 'Not sent yet. Keep this page open')).toBeVisible();
 
   await context.setOffline(false);
-  await button(page, 'Send').click();
   await expect(heading(page, 'Aus dem Tunnel')).toBeVisible();
 });
 

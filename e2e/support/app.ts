@@ -49,3 +49,12 @@ export async function writeToAgency(page, subject, body) {
   await button(page, 'Send').click();
   await expect(heading(page, subject)).toBeVisible();
 }
+
+/** Presses one of an attachment field's buttons, and chooses files given as `{ name, content }`. */
+export async function attach(page, source, files) {
+  const opening = page.waitForEvent('filechooser');
+  await button(page, source).click();
+  const chosen = files.map(({ name, content }) => ({ name, mimeType: '', buffer: content }));
+  await (await opening).setFiles(chosen);
+  await expect(shown(page, files.at(-1).name)).toBeVisible();
+}

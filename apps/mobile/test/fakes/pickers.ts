@@ -48,10 +48,11 @@ export const imagePicker = {
     const result = await pickPhotos();
     if (!picker.endsApp) return result;
     picker.pending = result;
-    // The process is gone. Only so that the port's own state is as after a launch does this end.
-    throw new Error('The app was ended');
+    await new Promise((_, reject) => (picker.abandon = reject));
   },
   async getPendingResultAsync() {
+    // Modules outlast a launch here, so the old call ends now, to leave the port as after one.
+    picker.abandon?.(new Error('The app was ended'));
     const { pending } = picker;
     picker.pending = null;
     return Platform.OS === 'android' ? pending : null;

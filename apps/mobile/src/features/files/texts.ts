@@ -9,6 +9,7 @@ export const useFileTexts = defineTexts('files', {
     rules:
       'Up to {{count}}: PDF, JPEG, PNG or HEIC, {{megabytes}} MB each. We make large photos smaller.',
     full: 'You can send up to {{count}} files at once.',
+    required: 'Please add at least one photo or file.',
     camera: 'Take photo',
     photos: 'Choose photos',
     files: 'Choose files',
@@ -44,6 +45,7 @@ export const useFileTexts = defineTexts('files', {
     rules:
       'Bis zu {{count}}: PDF, JPEG, PNG oder HEIC, je {{megabytes}} MB. Große Fotos verkleinern wir.',
     full: 'Sie können bis zu {{count}} Dateien auf einmal senden.',
+    required: 'Bitte fügen Sie mindestens ein Foto oder eine Datei hinzu.',
     camera: 'Foto aufnehmen',
     photos: 'Fotos wählen',
     files: 'Dateien wählen',
