@@ -81,8 +81,7 @@ test('a long conversation opens at its end, and pages back without a gap', async
   await signIn(page, '10000002');
   await page.goto(`/inbox/${threadId}`);
   await expect(shown(page, 'Nummer 45.')).toBeInViewport();
-  await scrollUpTo(button(page, 'Show earlier messages'));
-  await button(page, 'Show earlier messages').click();
+  await scrollUpTo(shown(page, 'Nummer 10.'));
   await expect(button(page, 'Show earlier messages')).toBeHidden();
 
   await field(page, 'Message').fill('Nummer 46.');

@@ -1,9 +1,4 @@
-import {
-  eachAcceptedType,
-  hugePhoto,
-  pdfFile,
-  picture,
-} from '@insurance/test-support/attachments';
+import { eachAcceptedType, hugePhoto, pdfFile, picture } from '@insurance/test-support/attachments';
 import { signInCustomer } from '@insurance/test-support/clients';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
@@ -30,7 +25,10 @@ test('a document goes from the camera and the files, with progress, and ends in 
   await expect(page.getByRole('alert')).toContainText('Please add at least one');
 
   await attach(page, 'Take photo', [await hugePhoto('Kamera.jpg')]);
-  await attach(page, 'Choose files', [...files, { name: 'Tabelle.pdf', content: Buffer.from('a;b') }]);
+  await attach(page, 'Choose files', [
+    ...files,
+    { name: 'Tabelle.pdf', content: Buffer.from('a;b') },
+  ]);
   await expect(page.getByRole('alert')).toContainText('This kind of file cannot be sent');
   await page.getByRole('radio', { name: 'Certificate' }).check();
   await page.getByRole('radio', { name: 'KF-4100231' }).check();

@@ -1,9 +1,4 @@
-import {
-  eachAcceptedType,
-  hugePhoto,
-  pdfFile,
-  picture,
-} from '@insurance/test-support/attachments';
+import { eachAcceptedType, hugePhoto, pdfFile, picture } from '@insurance/test-support/attachments';
 import { signInCustomer } from '@insurance/test-support/clients';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -188,7 +183,9 @@ test('unsent work waits through an expired sign-in, for the same customer only',
   async function expire(body) {
     await queueOffline(body, await photos('wartet.jpg'));
     globalThis.fetch = realFetch;
-    await (await signInCustomer(demo.url))('mutation { signOutEverywhere { problems { code } } }');
+    await (
+      await signInCustomer(demo.url)
+    )('mutation { signOutEverywhere { problems { code } } }');
     await goOnline();
     await screen.findByLabelText('Customer number or e-mail');
     expect(await received(body)).toEqual([]);
@@ -196,7 +193,9 @@ test('unsent work waits through an expired sign-in, for the same customer only',
   await signIn();
   await expire('Wartet auf mich');
   await submitSignIn('10000001');
-  await waitFor(async () => expect(await namesReceived('Wartet auf mich')).toEqual([['wartet.jpg']]));
+  await waitFor(async () =>
+    expect(await namesReceived('Wartet auf mich')).toEqual([['wartet.jpg']]),
+  );
 
   await expire('Nicht für andere');
   await submitSignIn('10000002');

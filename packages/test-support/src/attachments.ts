@@ -27,7 +27,11 @@ export const pdfFile = (name: string, filling = '') => ({
 /** One file of each accepted type. The HEIC photo poses as a JPEG, and needs SAMPLES_DIR. */
 export async function eachAcceptedType() {
   const samples = process.env.SAMPLES_DIR;
-  const files = [pdfFile('Ärztliches Attest (2).pdf'), await picture('a.jpg'), await picture('b.png')];
+  const files = [
+    pdfFile('Ärztliches Attest (2).pdf'),
+    await picture('a.jpg'),
+    await picture('b.png'),
+  ];
   if (samples) {
     files.push({ name: 'photo.jpg', content: readFileSync(join(samples, 'photos/small.heif')) });
   }

@@ -35,11 +35,14 @@ export async function runSchedule(seed, { url, tokens, inputs, sweep, seen }) {
   const items = [0, 1, 2].map((number) => {
     const kind = oneOf(Object.keys(inputs));
     const text = `Schedule ${seed}, item ${number}, of the simulation.`;
-    const files = Array.from({ length: oneOf(kind === 'document' ? [1, 2] : [0, 1, 3]) }, (_, n) => {
-      const name = `${seed}-${number}-${n}.pdf`;
-      const content = `%PDF-1.4\n% ${name}\n%%EOF\n`;
-      return { id: randomUUID(), name, mime: 'application/pdf', size: content.length, content };
-    });
+    const files = Array.from(
+      { length: oneOf(kind === 'document' ? [1, 2] : [0, 1, 3]) },
+      (_, n) => {
+        const name = `${seed}-${number}-${n}.pdf`;
+        const content = `%PDF-1.4\n% ${name}\n%%EOF\n`;
+        return { id: randomUUID(), name, mime: 'application/pdf', size: content.length, content };
+      },
+    );
     return { kind, text, files, key: `draft/${number}`, isWritten: false };
   });
   const jobOf = ({ text }) =>
@@ -72,7 +75,8 @@ export async function runSchedule(seed, { url, tokens, inputs, sweep, seen }) {
   }
 
   function act() {
-    const [item, action] = items.map((one) => [one, actionFor(one)]).find(([, found]) => found) ?? [];
+    const [item, action] =
+      items.map((one) => [one, actionFor(one)]).find(([, found]) => found) ?? [];
     if (!action) return false;
     item.busyIn = phone.life;
     void action().then(() => (item.busyIn = undefined));

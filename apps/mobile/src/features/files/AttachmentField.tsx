@@ -101,7 +101,12 @@ export function AttachmentField({ label, error, ...props }: FieldProps) {
   const isMissing = error?.message === 'REQUIRED';
   const hint = t('rules', { count: props.max, megabytes: inMegabytes(fileRules.maxBytes) });
   return (
-    <Field id={id} label={label ?? t('attachments')} hint={hint} error={isMissing ? undefined : error}>
+    <Field
+      id={id}
+      label={label ?? t('attachments')}
+      hint={hint}
+      error={isMissing ? undefined : error}
+    >
       <Attachments {...props} />
       {isMissing && <Notice tone="danger" text={t('required')} />}
     </Field>

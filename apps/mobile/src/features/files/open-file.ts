@@ -11,7 +11,9 @@ export interface Attachment {
 export function useOpenFile() {
   const navigation = useNavigation();
   return {
-    local: (file: LocalFile) => navigation.navigate({ name: 'Viewer', params: { file: storedName(file) } } as never),
-    sent: ({ id }: Attachment) => navigation.navigate({ name: 'Viewer', params: { attachmentId: id } } as never),
+    local: (file: LocalFile) =>
+      navigation.navigate({ name: 'Viewer', params: { file: storedName(file) } } as never),
+    sent: ({ id }: Attachment) =>
+      navigation.navigate({ name: 'Viewer', params: { attachmentId: id } } as never),
   };
 }

@@ -159,6 +159,8 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
                   <Button kind="quiet" label={t('earlier')} onPress={messages.loadMore} />
                 )
               }
+              onStartReached={messages.loadMore}
+              onStartReachedThreshold={1.5}
               maintainVisibleContentPosition={{
                 startRenderingFromBottom: true,
                 autoscrollToBottomThreshold: 0.5,
