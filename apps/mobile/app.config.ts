@@ -23,6 +23,8 @@ const config: ExpoConfig = {
     },
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // The PDF viewer's helper library asks for it, for downloads that this app never gives it.
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],

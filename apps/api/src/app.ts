@@ -35,6 +35,8 @@ export async function createApp(services: Services, options: { trustedProxies: s
     contentSecurityPolicy: {
       directives: {
         styleSrc: ["'self'", "'unsafe-inline'"],
+        // A picture from the vault is shown from memory.
+        imgSrc: ["'self'", 'data:', 'blob:'],
         fontSrc: ["'self'"],
         frameAncestors: ["'none'"],
         upgradeInsecureRequests: null,
@@ -59,6 +61,6 @@ export async function createApp(services: Services, options: { trustedProxies: s
   serveDownloads(app, services);
   await serveUploads(app, services);
   serveCardCheck(app, services);
-  await serveWebApps(app);
+  await serveWebApps(app, services);
   return app;
 }

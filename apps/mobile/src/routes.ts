@@ -14,6 +14,9 @@ export type Routes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Contract: { id: string };
+  Documents: undefined;
+  /** For a file that is not on the server, use `useShowFile` of the documents feature. */
+  Viewer: { kind: 'document' | 'attachment' | 'local'; id: string };
   Claim: { id: string };
   NewClaim: { contractId?: string; draftId?: string } | undefined;
   AddInformation: { claimId: string };

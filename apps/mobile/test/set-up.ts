@@ -8,6 +8,7 @@ jest.mock('expo-file-system', () => require('./fakes/file-system'));
 jest.mock('expo-image-picker', () => require('./fakes/pickers').imagePicker);
 jest.mock('expo-document-picker', () => require('./fakes/pickers').documentPicker);
 jest.mock('react-native-compressor', () => require('./fakes/compressor'));
+jest.mock('react-native-pdf', () => require('./fakes/pdf'));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

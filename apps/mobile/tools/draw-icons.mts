@@ -21,6 +21,9 @@ const pictures: Record<string, Picture> = {
   'assets/splash.png': { size: 512, scale: 1, ink: light.brand },
   'assets/splash-dark.png': { size: 512, scale: 1, ink: dark.brand },
   '../office/public/icon.png': { size: 96, scale: 1, ink: light.brand },
+  // A browser may crop these to a circle.
+  'public/icon-192.png': { size: 192, scale: 0.6, ink: light.background, ground: light.brand },
+  'public/icon-512.png': { size: 512, scale: 0.6, ink: light.background, ground: light.brand },
   'assets/favicon.png': { size: 96, scale: 0.8, ink: light.background, ground: light.brand },
 };
 

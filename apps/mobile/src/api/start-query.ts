@@ -56,6 +56,7 @@ export const StartQuery = graphql(`
         }
       }
       unreadMessages
+      unreadDocuments
       threads(first: 20) {
         nodes {
           id

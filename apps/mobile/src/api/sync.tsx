@@ -1,50 +1,82 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import { useClient } from 'urql';
 import { isInForeground, onForeground } from '../device/foreground';
+import { useVault } from '../storage/use-vault';
 import type { ResultOf } from './graphql';
+import { restoreSync, saveSync, useSyncIsSlow } from './last-sync';
 import { StartQuery } from './start-query';
-import { useConnection } from './transport';
 import { useLiveQuery } from './use-live-query';
+import { useOnReconnect } from './use-on-reconnect';
 
 export type Customer = ResultOf<typeof StartQuery>['me'];
 
 interface Sync {
-  /** Undefined until the first sync has succeeded. */
+  /** Undefined until a sync has succeeded, now or before a restart. */
   data: Customer | undefined;
   failed: boolean;
   refresh: () => Promise<unknown>;
   /** Rises with each sync that is started. */
   round: number;
+  /** Rises with each that the server has answered. */
+  successes: number;
 }
 
 const SyncContext = createContext<Sync | null>(null);
 
 const syncSeconds = 20;
+const patientSeconds = 4;
 
 /** Fetches the customer's data at the start, on return, on reconnecting and now and then. */
 export function SyncProvider({ children }: PropsWithChildren) {
-  const { data, failed, refresh: fetchAgain } = useLiveQuery(StartQuery, {});
+  const client = useClient();
+  const { cache } = useVault();
+  // Before the first render of any screen, so that none waits for a request.
+  useState(() => restoreSync(cache, client));
+  const { data, failed, refresh: fetchAgain } = useLiveQuery(StartQuery, {}, { keep: false });
   const [round, setRound] = useState(0);
-  const [refresh] = useState(() => () => {
-    setRound((count) => count + 1);
-    return fetchAgain();
-  });
+  const [successes, setSuccesses] = useState(0);
 
+  const sync = useCallback(async () => {
+    const slow = setTimeout(() => useSyncIsSlow.setState(true), patientSeconds * 1000);
+    const answer = await fetchAgain();
+    clearTimeout(slow);
+    useSyncIsSlow.setState(false);
+    if (answer.error || !answer.data) return;
+    saveSync(cache, answer.data);
+    setSuccesses((count) => count + 1);
+  }, [cache, fetchAgain]);
+
+  const refresh = useCallback(() => {
+    setRound((count) => count + 1);
+    return sync();
+  }, [sync]);
+
+  useOnReconnect(() => void refresh());
   useEffect(() => {
+    void sync();
     const timer = setInterval(() => {
       if (isInForeground()) void refresh();
     }, syncSeconds * 1000);
-    const stops = [
-      () => clearInterval(timer),
-      onForeground(() => void refresh()),
-      useConnection.subscribe((now, before) => {
-        if (now.online && !before.online) void refresh();
-      }),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [refresh]);
+    const stopWatching = onForeground(() => void refresh());
+    return () => {
+      clearInterval(timer);
+      stopWatching();
+    };
+  }, [sync, refresh]);
 
-  return <SyncContext value={{ data: data?.me, failed, refresh, round }}>{children}</SyncContext>;
+  return (
+    <SyncContext value={{ data: data?.me, failed, refresh, round, successes }}>
+      {children}
+    </SyncContext>
+  );
 }
 
 export function useSync() {

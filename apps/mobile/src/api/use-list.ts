@@ -1,5 +1,5 @@
 import type { AnyVariables, DocumentInput } from 'urql';
-import { useLiveQuery } from './use-live-query';
+import { useLiveQuery, type QueryOptions } from './use-live-query';
 
 interface Connection<Item> {
   nodes: readonly Item[];
@@ -11,12 +11,16 @@ export function useList<Data, Variables extends AnyVariables, Item extends { id:
   document: DocumentInput<Data, Variables>,
   variables: Variables,
   connectionOf: (page: Data) => Connection<Item> | undefined,
+  { keep }: Pick<QueryOptions<Data>, 'keep'> = {},
 ) {
   function nextCursor(page: Data) {
     const pageInfo = connectionOf(page)?.pageInfo;
     return pageInfo?.hasNextPage ? pageInfo.endCursor : null;
   }
-  const { data, pages, failed, refresh, loadMore } = useLiveQuery(document, variables, nextCursor);
+  const { data, pages, failed, refresh, loadMore } = useLiveQuery(document, variables, {
+    nextCursor,
+    keep,
+  });
 
   // An item that has moved to the top is still on its old page too.
   const items = new Map<string, Item>();

@@ -1,6 +1,17 @@
 import { useLayoutEffect, useState } from 'react';
-import { useClient, type AnyVariables, type Client, type DocumentInput } from 'urql';
+import {
+  createRequest,
+  useClient,
+  type AnyVariables,
+  type Client,
+  type DocumentInput,
+  type OperationResult,
+} from 'urql';
 import { fromValue, map, pipe, scan, subscribe, switchMap, type Source } from 'wonka';
+import { useVault } from '../storage/use-vault';
+import { keptAnswer } from './kept-answers';
+import { oneAfterAnother } from './one-after-another';
+import { useOnReconnect } from './use-on-reconnect';
 
 interface Pages<Data> {
   pages: Data[];
@@ -8,21 +19,26 @@ interface Pages<Data> {
   failed: boolean;
 }
 
-interface Watched<Data> {
+export interface QueryOptions<Data> {
+  nextCursor?: (page: Data) => string | null;
+  /** Unless false, the first page is kept on the device and shown until the server answers. */
+  keep?: boolean;
+}
+
+interface Watched<Data> extends QueryOptions<Data> {
+  client: Client;
   document: DocumentInput<Data>;
   variables: AnyVariables;
-  nextCursor?: (page: Data) => string | null;
 }
 
 /** Each page follows the current end of the one before, so a new item on top opens no gap. */
 function watchPages<Data>(
-  client: Client,
   watched: Watched<Data>,
   wanted: number,
-  after?: string,
+  { after, known }: { after?: string; known?: Data },
 ): Source<Pages<Data>> {
-  const { document, variables, nextCursor } = watched;
-  const nothingYet: { data?: Data; failed: boolean } = { failed: false };
+  const { client, document, variables, nextCursor } = watched;
+  const nothingYet = { data: known, failed: false };
   return pipe(
     client.query(document, { ...variables, after }),
     scan((last, { data, error }) => ({ data: data ?? last.data, failed: !!error }), nothingYet),
@@ -30,46 +46,55 @@ function watchPages<Data>(
       const cursor = data && wanted > 1 ? nextCursor?.(data) : null;
       if (!data || !cursor) return fromValue({ pages: data ? [data] : [], failed });
       return pipe(
-        watchPages(client, watched, wanted - 1, cursor),
+        watchPages(watched, wanted - 1, { after: cursor }),
         map((rest) => ({ pages: [data, ...rest.pages], failed: failed || rest.failed })),
       );
     }),
   );
 }
 
-/** urql would answer a refresh from a request already under way, which may predate a write. */
-function oneAfterAnother(run: () => PromiseLike<unknown>) {
-  let running: Promise<unknown> = Promise.resolve();
-  let waiting: Promise<unknown> | undefined;
-  return () =>
-    (waiting ??= running.then(() => {
-      waiting = undefined;
-      return (running = Promise.resolve(run()));
-    }));
-}
-
-/**
- * A query that follows the cache and keeps its data when a refresh fails. The variables are those
- * of the first render; give the component a `key` to change them.
- */
+/** A query that follows the cache, and keeps its data when a refresh fails and through a restart. */
 export function useLiveQuery<Data, Variables extends AnyVariables>(
   document: DocumentInput<Data, Variables>,
   variables: Variables,
-  nextCursor?: (page: Data) => string | null,
+  { nextCursor, keep = true }: QueryOptions<Data> = {},
 ) {
   const client = useClient();
-  const [watched] = useState({ document, variables, nextCursor } as Watched<Data>);
-  const [wanted, setWanted] = useState({ count: 1 });
-  const [state, setState] = useState<Pages<Data>>({ pages: [], failed: false });
-  const [refresh] = useState(() =>
-    oneAfterAnother(() => client.query(document, variables, { requestPolicy: 'network-only' })),
-  );
+  const { cache } = useVault();
+  const { key } = createRequest(document, variables);
+
+  function begin() {
+    const watched = { client, document, variables, nextCursor } as Watched<Data>;
+    const kept = keep ? keptAnswer(cache, watched.document, variables) : undefined;
+    // urql would answer a refresh from a request already under way, which may predate a write.
+    const inTurn = oneAfterAnother<OperationResult<Data>>();
+    const refresh = () =>
+      inTurn(() => client.query(document, variables, { requestPolicy: 'network-only' }));
+    const known = kept?.read()?.data;
+    const shown: Pages<Data> = { pages: known ? [known] : [], failed: false };
+    return { query: { key, watched, kept, refresh }, wanted: { count: 1 }, shown };
+  }
+
+  const [{ query, wanted, shown }, setState] = useState(begin);
+  if (query.key !== key) setState(begin());
+  else if (query.watched.client !== client) setState({ ...begin(), shown });
 
   useLayoutEffect(() => {
-    const watching = pipe(watchPages(client, watched, wanted.count), subscribe(setState));
+    const watching = pipe(
+      watchPages(query.watched, wanted.count, { known: query.kept?.read()?.data }),
+      subscribe((latest) => {
+        if (latest.pages[0]) query.kept?.save(latest.pages[0]);
+        setState((state) => ({ ...state, shown: latest }));
+      }),
+    );
     return () => watching.unsubscribe();
-  }, [client, watched, wanted]);
+  }, [query, wanted]);
 
-  const loadMore = () => setWanted({ count: state.pages.length + 1 });
-  return { ...state, data: state.pages[0], refresh, loadMore };
+  const want = (count: number) => setState((state) => ({ ...state, wanted: { count } }));
+  useOnReconnect(() => {
+    if (shown.failed) want(wanted.count);
+  });
+
+  const loadMore = () => want(shown.pages.length + 1);
+  return { ...shown, data: shown.pages[0], refresh: query.refresh, loadMore };
 }

@@ -18,6 +18,7 @@ import { VaultContext } from '../storage/use-vault';
 import { FailedState } from '../ui/states';
 import { PaletteContext } from '../ui/theme';
 import { jobKinds } from './job-kinds';
+import { KeptOffline } from './KeptOffline';
 import { Navigation } from './Navigation';
 import { signedInScreens, signedOutScreens } from './screens';
 import { startUp } from './start-up';
@@ -64,6 +65,7 @@ function Screens() {
             <SyncProvider>
               <OutboxProvider session={session} kinds={jobKinds}>
                 <RecoverPhotos />
+                <KeptOffline />
                 <Navigation screens={signedInScreens}>
                   <PushBanner />
                 </Navigation>

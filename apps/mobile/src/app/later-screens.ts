@@ -4,6 +4,8 @@ export { ActivateScreen } from '../features/access/ActivateScreen';
 export { RegisterScreen } from '../features/access/RegisterScreen';
 export { SignInScreen } from '../features/access/SignInScreen';
 export { ContractScreen } from '../features/contracts/ContractScreen';
+export { DocumentsScreen } from '../features/documents/DocumentsScreen';
+export { ViewerScreen } from '../features/documents/viewer/ViewerScreen';
 export { NewMessageScreen } from '../features/inbox/NewMessageScreen';
 export { OutgoingScreen } from '../features/inbox/OutgoingScreen';
 export { SendDocumentScreen } from '../features/inbox/SendDocumentScreen';

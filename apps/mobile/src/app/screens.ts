@@ -23,6 +23,8 @@ export const signedOutScreens: StackScreen[] = [
 export const signedInScreens: StackScreen[] = [
   { name: 'Tabs', path: '', component: Tabs },
   { name: 'Contract', path: 'contracts/:id', component: later('ContractScreen') },
+  { name: 'Documents', path: 'documents', component: later('DocumentsScreen') },
+  { name: 'Viewer', path: 'view/:kind/:id', component: later('ViewerScreen') },
   { name: 'NewMessage', path: 'inbox/new', component: later('NewMessageScreen') },
   { name: 'SendDocument', path: 'inbox/send-document', component: later('SendDocumentScreen') },
   { name: 'Outgoing', path: 'inbox/outgoing/:id', component: later('OutgoingScreen') },

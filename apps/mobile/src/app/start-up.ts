@@ -3,13 +3,14 @@ import { useConnection } from '../api/transport';
 import { watchConnection } from '../api/watch-connection';
 import { documentViewer } from '../device/document-viewer';
 import { onForeground } from '../device/foreground';
+import { prepareOfflineStart } from '../device/offline-start';
 import { finishSignOut, restoreSession, useSession } from '../session/session';
 import { loadLaterScreens } from './later';
 
 function catchUp() {
   void refreshInsurer();
   void finishSignOut();
-  void loadLaterScreens();
+  void loadLaterScreens().then(prepareOfflineStart);
 }
 
 /** What runs for as long as the app does. Gives the function that stops it. */

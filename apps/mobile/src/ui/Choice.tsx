@@ -23,20 +23,23 @@ interface ChoiceProps extends Labelled {
 
 const glyphs = { checkbox: [Square, SquareCheck], radio: [Circle, CircleCheck] } as const;
 
-export function Choice({ role, checked, onPress, label, hint }: ChoiceProps) {
-  const styles = useStyles();
-  // react-native-web presses only buttons on the space bar.
+/** The press of a checkbox or radio button. react-native-web presses only buttons on the space bar. */
+export function pressable(onPress: () => void): { onPress: () => void } {
   const onKeyDown = (event: { key: string; preventDefault: () => void }) => {
     if (event.key !== ' ') return;
     event.preventDefault();
     onPress();
   };
+  return { onPress, ...{ onKeyDown } };
+}
+
+export function Choice({ role, checked, onPress, label, hint }: ChoiceProps) {
+  const styles = useStyles();
   return (
     <Pressable
       role={role}
       aria-checked={checked}
-      onPress={onPress}
-      {...({ onKeyDown } as object)}
+      {...pressable(onPress)}
       style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
     >
       <Icon glyph={glyphs[role][checked ? 1 : 0]} colour={checked ? 'brand' : 'muted'} size={24} />

@@ -3,7 +3,9 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSyncedAt, useSyncIsSlow } from '../api/last-sync';
 import { useOnline } from '../api/transport';
+import { useFormats } from '../language/language';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Notice } from './Notice';
@@ -70,14 +72,21 @@ export interface Query<Data> {
 /** What stands above a query's content: nothing when all is well, otherwise what is wrong. */
 export function QueryStatus({ query }: { query: Query<unknown> }) {
   const t = useUiTexts();
+  const format = useFormats();
   const online = useOnline();
+  const slow = useSyncIsSlow();
+  const at = useSyncedAt();
+  const lastSync = at && t('lastSync', { day: format.dayOf(at), time: format.timeOf(at) });
+  const withLastSync = (text: string) => (lastSync ? `${text} ${lastSync}` : text);
+
   if (query.data === undefined) {
     return query.failed ? <FailedState onRetry={query.refresh} /> : <Loading />;
   }
-  if (!online) return <Notice tone="warning" glyph={WifiOff} text={t('offlineBanner')} />;
-  if (!query.failed) return null;
+  if (!online)
+    return <Notice tone="warning" glyph={WifiOff} text={withLastSync(t('offlineBanner'))} />;
+  if (!query.failed) return slow && <Notice tone="neutral" text={withLastSync(t('slowBanner'))} />;
   return (
-    <Notice tone="warning" text={t('failedBanner')}>
+    <Notice tone="warning" text={withLastSync(t('failedBanner'))}>
       <Button kind="secondary" label={t('retry')} onPress={query.refresh} />
     </Notice>
   );

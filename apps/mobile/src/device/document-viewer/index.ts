@@ -1,23 +1,32 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { attempt } from '../result';
 import type { DocumentViewer } from './types';
 
-const copies = () => new Directory(Paths.cache, 'opened-documents');
+const copies = () => new Directory(Paths.cache, 'shared-copies');
 
 function removeCopies() {
   if (copies().exists) copies().delete();
 }
 
+/** A file's name may have 255 bytes, and its end says what it is. */
+const onDisk = (name: string) => name.replace(/[^\p{L}\p{N} ().-]/gu, '_').slice(-80);
+
+const share: DocumentViewer['share'] = ({ name, mime, content }) =>
+  attempt(async () => {
+    removeCopies();
+    copies().create();
+    const file = new File(copies(), onDisk(name));
+    await file.write(content);
+    // On Android the other app may read the copy after the sheet has closed.
+    await shareAsync(file.uri, { mimeType: mime }).finally(() => {
+      if (Platform.OS === 'ios') removeCopies();
+    });
+  });
+
 export const documentViewer: DocumentViewer = {
-  // The copy outlives this call, because on Android the other app reads it afterwards.
-  openPdf: (title, content) =>
-    attempt(async () => {
-      removeCopies();
-      copies().create();
-      const file = new File(copies(), `${title.replace(/[^\p{L}\p{N} -]/gu, '_')}.pdf`);
-      await file.write(content);
-      await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
-    }),
+  share,
+  openPdf: (title, content) => share({ name: `${title}.pdf`, mime: 'application/pdf', content }),
   removeCopies: () => attempt(removeCopies),
 };

@@ -3,12 +3,26 @@ import type { DocumentViewer } from './types';
 
 let copy = '';
 
+function download(file: File) {
+  URL.revokeObjectURL(copy);
+  copy = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href: copy, download: file.name }).click();
+}
+
+const share: DocumentViewer['share'] = async ({ name, mime, content }) => {
+  const file = new File([content], name, { type: mime });
+  try {
+    await navigator.share({ files: [file] });
+    return { status: 'ok', value: undefined };
+  } catch (error) {
+    if (error instanceof Error && error.name === 'AbortError') return { status: 'cancelled' };
+    // This browser shares nothing, or not this type.
+    return attempt(() => download(file));
+  }
+};
+
 export const documentViewer: DocumentViewer = {
-  openPdf: (title, content) =>
-    attempt(() => {
-      URL.revokeObjectURL(copy);
-      copy = URL.createObjectURL(new Blob([content], { type: 'application/pdf' }));
-      Object.assign(document.createElement('a'), { href: copy, download: `${title}.pdf` }).click();
-    }),
+  share,
+  openPdf: (title, content) => share({ name: `${title}.pdf`, mime: 'application/pdf', content }),
   removeCopies: () => attempt(() => URL.revokeObjectURL(copy)),
 };

@@ -1,7 +1,18 @@
 import type { DeviceResult } from '../result';
+import type { Bytes } from '../sealed-storage/types';
 
+export interface NamedFile {
+  /** With its extension. */
+  name: string;
+  mime: string;
+  content: Bytes;
+}
+
+/** Hands files to other apps. */
 export interface DocumentViewer {
-  openPdf(title: string, content: Uint8Array<ArrayBuffer>): Promise<DeviceResult<void>>;
-  /** Removes the readable copies that opening has left behind. */
+  /** Opens the system's share sheet. A browser without one downloads the file. */
+  share(file: NamedFile): Promise<DeviceResult<void>>;
+  openPdf(title: string, content: Bytes): Promise<DeviceResult<void>>;
+  /** Removes the readable copies that sharing has left behind. */
   removeCopies(): Promise<DeviceResult<void>>;
 }

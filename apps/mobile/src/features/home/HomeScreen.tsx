@@ -11,6 +11,7 @@ import { Row, Stack } from '../../ui/Stack';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { ContractRow } from '../contracts';
+import { DocumentsLink } from '../documents';
 import { AgencyCard } from './AgencyCard';
 import { useHomeTexts } from './texts';
 import { Tiles } from './Tiles';
@@ -78,6 +79,7 @@ export function HomeScreen() {
             <>
               <UnreadLink count={customer.unreadMessages} />
               <Tiles />
+              <DocumentsLink />
               <AgencyCard agency={customer.agency} />
               <FirstContracts contracts={customer.contracts} />
             </>

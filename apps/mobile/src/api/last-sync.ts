@@ -1,0 +1,46 @@
+import { use, useSyncExternalStore } from 'react';
+import { createRequest, type Client } from 'urql';
+import { create } from 'zustand';
+import type { Shelf } from '../storage/shelf';
+import { VaultContext } from '../storage/use-vault';
+import type { ResultOf } from './graphql';
+import { StartQuery } from './start-query';
+
+type Start = ResultOf<typeof StartQuery>;
+
+interface LastSync {
+  data: Start;
+  /** Of the query's text. */
+  shape: number;
+}
+
+const shape = createRequest(StartQuery, {}).key;
+
+export function saveSync(cache: Shelf, { me, ...rest }: Start) {
+  // A push is shown once, not again at each start.
+  const sync: LastSync = { data: { ...rest, me: { ...me, pushes: [] } }, shape };
+  const changed = JSON.stringify(sync) !== JSON.stringify(cache.get('sync'));
+  Promise.all([
+    changed && cache.set('sync', sync),
+    cache.set('synced-at', new Date().toISOString()),
+  ]).catch(() => undefined);
+}
+
+/** Puts the last sync into a new client's cache, where every query that it covers finds it. */
+export function restoreSync(cache: Shelf, client: Client) {
+  const sync = cache.get<LastSync>('sync');
+  if (sync?.shape !== shape) return;
+  client.readQuery(StartQuery, {}, { requestPolicy: 'network-only', keptAnswer: sync.data });
+}
+
+/** When the server last answered the start query. Undefined before that, and while signed out. */
+export function useSyncedAt() {
+  const cache = use(VaultContext)?.cache;
+  return useSyncExternalStore(
+    (changed) => cache?.subscribe(changed) ?? (() => undefined),
+    () => cache?.get<string>('synced-at'),
+  );
+}
+
+/** True while a sync has been waiting for some seconds, as on a connection that only seems to work. */
+export const useSyncIsSlow = create(() => false);

@@ -1,0 +1,54 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { useState } from 'react';
+import { Button } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { List } from '../../ui/List';
+import { BackBar, Frame, ScreenTitle } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { DocumentRow } from './DocumentRow';
+import type { Document } from './operations';
+import { useDocumentTexts } from './texts';
+import { TypeFilter } from './TypeFilter';
+import { useDocuments } from './use-documents';
+
+export function DocumentsScreen() {
+  const t = useDocumentTexts();
+  const [type, setType] = useState<Document['type']>();
+  const { query, items, olderLeftOut } = useDocuments({ type }, 50);
+
+  return (
+    <Frame>
+      <BackBar />
+      <List
+        query={query}
+        items={items}
+        header={
+          <Stack gap="l">
+            <ScreenTitle>{t('documents')}</ScreenTitle>
+            {(type !== undefined || items.length > 0) && (
+              <TypeFilter value={type} onChange={setType} />
+            )}
+            {olderLeftOut && <Text colour="muted">{t('olderLeftOut')}</Text>}
+          </Stack>
+        }
+        renderItem={(document) => (
+          <RowGroup>
+            <DocumentRow document={document} />
+          </RowGroup>
+        )}
+        empty={
+          type ? (
+            <EmptyState glyph={ListFilter} title={t(`no${type}`)} body={t('filteredBody')}>
+              <Button kind="secondary" label={t('showAll')} onPress={() => setType(undefined)} />
+            </EmptyState>
+          ) : (
+            <EmptyState glyph={FolderOpen} title={t('none')} body={t('noneBody')} />
+          )
+        }
+      />
+    </Frame>
+  );
+}
