@@ -3,6 +3,7 @@ import { useConnection } from '../api/transport';
 import { watchConnection } from '../api/watch-connection';
 import { documentViewer } from '../device/document-viewer';
 import { onForeground } from '../device/foreground';
+import { localCopies } from '../device/local-copy';
 import { prepareOfflineStart } from '../device/offline-start';
 import { finishSignOut, restoreSession, useSession } from '../session/session';
 import { loadLaterScreens } from './later';
@@ -17,6 +18,7 @@ function catchUp() {
 export function startUp() {
   void restoreSession().then(catchUp);
   void documentViewer.removeCopies();
+  void localCopies.removeAll();
   const stops = [
     watchConnection(),
     useConnection.subscribe((now, before) => {

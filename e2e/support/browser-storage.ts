@@ -1,0 +1,36 @@
+/** All that the page has stored, as text, and whether a script could read any of its keys. */
+export const storedIn = (page) =>
+  page.evaluate(async () => {
+    const done = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const asText = (_key, value) =>
+      value instanceof ArrayBuffer ? new TextDecoder().decode(value) : value;
+
+    const databases = (await indexedDB.databases()).map(({ name }) => name).sort();
+    const values = [];
+    for (const name of databases) {
+      const database = await done(indexedDB.open(name));
+      for (const store of database.objectStoreNames) {
+        values.push(...(await done(database.transaction(store).objectStore(store).getAll())));
+      }
+      database.close();
+    }
+    const cached = [];
+    for (const name of await caches.keys()) {
+      const requests = await (await caches.open(name)).keys();
+      cached.push(...requests.map(({ url }) => new URL(url).pathname));
+    }
+    return {
+      databases,
+      cached,
+      local: Object.keys(localStorage),
+      files: values.map(({ name }) => name).filter((name) => name?.startsWith('documents/')),
+      keysExtractable: values
+        .filter((value) => value instanceof CryptoKey)
+        .map((key) => key.extractable),
+      text: JSON.stringify([values, { ...localStorage }, { ...sessionStorage }], asText),
+    };
+  });
+
+export const untilInstalled = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
