@@ -60,6 +60,7 @@ test('an update arrives whole or not at all, and an open window keeps its script
   const second = await context.newPage();
   await second.goto(url);
   await expect(second).toHaveTitle('three');
+  await second.evaluate(() => fetch('/_expo/later-three.js'));
   expect(await script('one')).toBe('script one');
 
   await second.close();

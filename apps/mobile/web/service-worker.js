@@ -25,6 +25,9 @@ async function removeEarlierVersions() {
   await Promise.all(earlier.map((name) => caches.delete(name)));
 }
 
+/** The windows that were given this version's page, until they ask for its first script. */
+const starting = new Set();
+
 const answer = async (request, path, options) =>
   (await caches.match(path, { ignoreVary: true, ...options })) ?? fetch(request);
 
@@ -39,10 +42,10 @@ self.addEventListener('fetch', (event) => {
   if (request.mode === 'navigate') {
     if (!isPage(pathname)) return;
     event.respondWith(answer(request, '/index.html', { cacheName }));
-    // Asking for the new window waits until it has started, so that it is among those counted.
-    event.waitUntil(self.clients.get(event.resultingClientId).then(removeEarlierVersions));
+    starting.add(event.resultingClientId);
   } else if (/^\/(_expo|assets)\//.test(pathname)) {
     // These have their hash or version in their name, so any cache's copy is the right one.
     event.respondWith(answer(request, pathname));
+    if (starting.delete(event.clientId)) event.waitUntil(removeEarlierVersions());
   }
 });
