@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { claimRules, type ClerkAction } from './claim-rules.ts';
 import { coversInstant } from './contracts.ts';
 import { line, optional, refuseWith, text } from './fields.ts';
+import { attachmentIds } from './file-forms.ts';
+import { maxFiles } from './file-rules.ts';
 import { iban } from './iban.ts';
 import type { ProblemCode } from './problems.ts';
 import { cleanLine, cleanText } from './text.ts';
@@ -38,13 +40,18 @@ export const claimForm = (occasion: Occasion) =>
     }),
     ...claimAccount.shape,
     iban: optional(iban),
+    attachmentIds: attachmentIds(maxFiles.claim),
   });
 
 const note = optional(text(claimRules.textMaxLength));
 
 /** Words, files or both. */
-export const informationForm = (fileCount: number) =>
-  z.object({ text: note.refine((words) => words || fileCount > 0, refuseWith('NOTHING_TO_SEND')) });
+export const informationForm = z
+  .object({ text: note, attachmentIds: attachmentIds(maxFiles.claim) })
+  .refine((given) => given.text !== null || given.attachmentIds.length > 0, {
+    ...refuseWith('NOTHING_TO_SEND'),
+    path: ['text'],
+  });
 
 const requestForm = z.object({
   items: z

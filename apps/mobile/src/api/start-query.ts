@@ -55,6 +55,26 @@ export const StartQuery = graphql(`
           deductibleCents
         }
       }
+      bankAccount {
+        holder
+        iban
+      }
+      claims(first: 20) {
+        nodes {
+          id
+          number
+          state
+          contractKind
+          contractProduct
+          occurredAt
+          submittedAt
+          updatedAt
+        }
+        pageInfo {
+          hasNextPage
+          endCursor
+        }
+      }
       unreadMessages
       unreadDocuments
       threads(first: 20) {
@@ -76,6 +96,7 @@ export const StartQuery = graphql(`
       pushes {
         id
         type
+        claimId
         threadId
       }
     }

@@ -1,6 +1,7 @@
 import { useSync } from '../api/sync';
 import { ThreadQuery } from '../api/thread-query';
 import { useKeptQueries } from '../api/use-kept-queries';
+import { useKeptClaims } from '../features/claims';
 import { useKeptDocuments } from '../features/documents';
 
 /** Fetches ahead what must open without a network, beyond the start query. */
@@ -10,6 +11,7 @@ export function KeptOffline() {
     ThreadQuery,
     data?.threads.nodes.map(({ id, updatedAt }) => ({ variables: { id }, version: updatedAt })),
   );
+  useKeptClaims();
   useKeptDocuments();
   return null;
 }

@@ -3,6 +3,9 @@
 export { ActivateScreen } from '../features/access/ActivateScreen';
 export { RegisterScreen } from '../features/access/RegisterScreen';
 export { SignInScreen } from '../features/access/SignInScreen';
+export { AddInformationScreen } from '../features/claims/detail/AddInformationScreen';
+export { ClaimScreen } from '../features/claims/detail/ClaimScreen';
+export { NewClaimScreen } from '../features/claims/wizard/NewClaimScreen';
 export { ContractScreen } from '../features/contracts/ContractScreen';
 export { DocumentsScreen } from '../features/documents/DocumentsScreen';
 export { ViewerScreen } from '../features/documents/viewer/ViewerScreen';

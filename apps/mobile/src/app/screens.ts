@@ -22,6 +22,9 @@ export const signedOutScreens: StackScreen[] = [
 
 export const signedInScreens: StackScreen[] = [
   { name: 'Tabs', path: '', component: Tabs },
+  { name: 'NewClaim', path: 'claims/new', component: later('NewClaimScreen') },
+  { name: 'Claim', path: 'claims/:id', component: later('ClaimScreen') },
+  { name: 'AddInformation', path: 'claims/:claimId/add', component: later('AddInformationScreen') },
   { name: 'Contract', path: 'contracts/:id', component: later('ContractScreen') },
   { name: 'Documents', path: 'documents', component: later('DocumentsScreen') },
   { name: 'Viewer', path: 'view/:kind/:id', component: later('ViewerScreen') },

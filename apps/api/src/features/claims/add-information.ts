@@ -6,8 +6,8 @@ import { z } from 'zod';
 import type { Transaction } from '../../db/database.ts';
 import { once } from '../../db/once.ts';
 import { parseInput, refusal } from '../../refusal.ts';
+import { attachFiles } from '../files/index.ts';
 import { raiseWorkItem } from '../work-queue/index.ts';
-import { attachToEvent } from './attach.ts';
 import { takeStep } from './take-step.ts';
 
 interface AddInformationInput {
@@ -43,10 +43,15 @@ export async function addInformation(
 
   await once(tx, { customerId, id, content }, async () => {
     await requireRoom(tx, customerId, claimId);
-    const { text } = parseInput(informationForm(fileIds.length), input);
+    const { text, attachmentIds } = parseInput(informationForm, input);
     await raiseWorkItem(tx, { customerId, kind: 'CLAIM', subjectId: claimId });
     await takeStep(tx, { customerId, claimId, id, step: 'ADD_INFORMATION', text });
-    await attachToEvent(tx, { customerId, eventId: id, fileIds });
+    await attachFiles(tx, {
+      customerId,
+      ownerKind: 'CLAIM_EVENT',
+      ownerId: id,
+      fileIds: attachmentIds,
+    });
   });
   return claimId;
 }

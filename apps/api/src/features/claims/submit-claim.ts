@@ -6,8 +6,8 @@ import { z } from 'zod';
 import type { Transaction } from '../../db/database.ts';
 import { once } from '../../db/once.ts';
 import { parseInput, refusal } from '../../refusal.ts';
+import { attachFiles } from '../files/index.ts';
 import { raiseWorkItem } from '../work-queue/index.ts';
-import { attachToEvent } from './attach.ts';
 
 interface SubmitClaimInput {
   id: string;
@@ -72,7 +72,12 @@ export async function submitClaim(
       .insertInto('claim_events')
       .values({ customer_id: customerId, id, claim_id: id, step: 'SUBMIT', happened_at: now })
       .execute();
-    await attachToEvent(tx, { customerId, eventId: id, fileIds });
+    await attachFiles(tx, {
+      customerId,
+      ownerKind: 'CLAIM_EVENT',
+      ownerId: id,
+      fileIds: claim.attachmentIds,
+    });
   });
   return id;
 }

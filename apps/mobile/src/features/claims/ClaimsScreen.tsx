@@ -1,18 +1,70 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback } from 'react';
+import { graphql } from '../../api/graphql';
+import { useSync } from '../../api/sync';
+import { useList } from '../../api/use-list';
 import { Button } from '../../ui/Button';
-import { TabScreen } from '../../ui/Screen';
+import { RowGroup } from '../../ui/Card';
+import { List } from '../../ui/List';
+import { Frame, TabTitle } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
+import { EntryRow, useEntries } from './ClaimRows';
 import { useClaimTexts } from './texts';
+
+/** Its first page is part of the start query, so the list opens from the cache. */
+const ClaimsQuery = graphql(`
+  query Claims($after: String) {
+    me {
+      id
+      claims(first: 20, after: $after) {
+        nodes {
+          id
+          number
+          state
+          contractKind
+          contractProduct
+          occurredAt
+          submittedAt
+          updatedAt
+        }
+        pageInfo {
+          hasNextPage
+          endCursor
+        }
+      }
+    }
+  }
+`);
 
 export function ClaimsScreen() {
   const t = useClaimTexts();
   const navigation = useNavigation();
+  const { refresh, failed } = useSync();
+  const claims = useList(ClaimsQuery, {}, ({ me }) => me.claims);
+  const entries = useEntries(claims.items);
+  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+
+  const report = () => navigation.navigate('NewClaim');
+  const action = <Button glyph={Plus} label={t('report')} onPress={report} />;
   return (
-    <TabScreen title={t('claims')}>
-      <EmptyState glyph={ClipboardList} title={t('title')} body={t('body')}>
-        <Button label={t('write')} onPress={() => navigation.navigate('NewMessage')} />
-      </EmptyState>
-    </TabScreen>
+    <Frame inTabs>
+      <List
+        query={{ ...claims, refresh, failed: failed || claims.failed }}
+        items={entries}
+        header={<TabTitle title={t('claims')} action={entries.length > 0 && action} />}
+        renderItem={(entry) => (
+          <RowGroup>
+            <EntryRow entry={entry} />
+          </RowGroup>
+        )}
+        empty={
+          <EmptyState glyph={ClipboardList} title={t('none')} body={t('noneBody')}>
+            {action}
+          </EmptyState>
+        }
+      />
+    </Frame>
   );
 }

@@ -12,6 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { ReportClaimButton } from '../claims';
 import { ContractDocuments } from '../documents';
 import { kindGlyphs, useContractName, type Contract } from './contract';
 import { StatusChip } from './ContractRow';
@@ -71,6 +72,7 @@ function ContractDetail({ contract }: { contract: Contract }) {
         {contract.product && <Text colour="muted">{terms.kind[contract.kind]}</Text>}
         <StatusChip status={contract.status} />
       </Row>
+      <ReportClaimButton contract={contract} />
       <Facts contract={contract} />
       {contract.coverage.length > 0 && (
         <Section title={t('cover')}>

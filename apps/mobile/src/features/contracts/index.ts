@@ -1,2 +1,2 @@
-export { useContractName } from './contract';
+export { kindGlyphs, useContractName } from './contract';
 export { ContractRow } from './ContractRow';

@@ -10,6 +10,7 @@ import { Frame, ScreenTitle, Scroll } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { OpenClaims } from '../claims';
 import { ContractRow } from '../contracts';
 import { DocumentsLink } from '../documents';
 import { AgencyCard } from './AgencyCard';
@@ -79,6 +80,7 @@ export function HomeScreen() {
             <>
               <UnreadLink count={customer.unreadMessages} />
               <Tiles />
+              <OpenClaims claims={customer.claims.nodes} />
               <DocumentsLink />
               <AgencyCard agency={customer.agency} />
               <FirstContracts contracts={customer.contracts} />

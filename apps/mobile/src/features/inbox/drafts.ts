@@ -23,7 +23,7 @@ type Draft = Partial<WithFiles> & Record<string, unknown>;
 export function useReturnToDraft() {
   const outbox = useOutbox();
   const { work } = useVault();
-  return (job: Job<object>, place: string, textField: 'body' | 'note') => {
+  return (job: Job<object>, place: string, textField: 'body' | 'note' | 'text') => {
     const since = work.get<Draft>(recordOf(place)) ?? {};
     const given: Draft = Object.fromEntries(
       Object.entries(job.input).map(([name, value]) => [name, value ?? '']),

@@ -16,12 +16,18 @@ import { useNotificationTexts } from './texts';
 import { usePushToken } from './use-push-token';
 import { usePushes } from './use-pushes';
 
-function Banner({ onOpen, onClose }: { onOpen: () => void; onClose: () => void }) {
+interface BannerProps {
+  about: 'message' | 'claimInfoRequested' | 'claimDecided';
+  onOpen: () => void;
+  onClose: () => void;
+}
+
+function Banner({ about, onOpen, onClose }: BannerProps) {
   const t = useNotificationTexts();
   const ui = useUiTexts();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const text = t('message');
+  const text = t(about);
   useEffect(() => screenReader.announce(text), [text]);
   return (
     // It takes the top of the window, so the screen below no longer has to avoid the notch.
@@ -44,16 +50,30 @@ export function PushBanner() {
   const navigation = use(NavigationContainerRefContext);
   const threads = useSync().data?.threads.nodes;
   const [threadId, setThreadId] = useState<string>();
+  const [claim, setClaim] = useState<{ id: string; about: BannerProps['about'] }>();
   usePushToken();
   usePushes((payload) => {
     if (payload.type === 'message' && typeof payload.threadId === 'string') {
       setThreadId(payload.threadId);
     }
+    const { type: about, claimId: id } = payload;
+    if ((about === 'claimInfoRequested' || about === 'claimDecided') && typeof id === 'string') {
+      setClaim({ id, about });
+    }
   });
 
+  if (claim) {
+    const close = () => setClaim(undefined);
+    const open = () => {
+      close();
+      navigation?.navigate('Claim', { id: claim.id });
+    };
+    return <Banner about={claim.about} onOpen={open} onClose={close} />;
+  }
   if (!threads?.some(({ id, unread }) => id === threadId && unread > 0)) return null;
   return (
     <Banner
+      about="message"
       onOpen={() => navigation?.navigate('Thread', { id: threadId })}
       onClose={() => setThreadId(undefined)}
     />

@@ -5,6 +5,7 @@ import { subjectOf, type ItemWork } from '../../api/item-work.ts';
 import { Facts } from '../../ui/Facts.tsx';
 import { useFormats, useLanguage } from '../../ui/i18n.ts';
 import { Initials, Tag } from '../../ui/marks.tsx';
+import { Attachments } from '../files/index.ts';
 import styles from './claims.module.css';
 import { ClaimStateTag } from './ClaimStateTag.tsx';
 import { Payout } from './Payout.tsx';
@@ -51,11 +52,7 @@ function Entry({ event, work }: { event: Claim['events'][number]; work: ItemWork
           {isNew && <Tag tone="warning">{t('new')}</Tag>}
         </p>
         <Words {...event} />
-        {event.attachments.map(({ id, name, url }) => (
-          <a key={id} href={url} target="_blank" rel="noreferrer">
-            {name}
-          </a>
-        ))}
+        <Attachments files={event.attachments} />
       </div>
     </li>
   );

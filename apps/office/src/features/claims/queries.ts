@@ -3,6 +3,7 @@ import type { ResultOf } from 'gql.tada';
 import { graphql, workOutcomeFields } from '../../api/graphql.ts';
 import { subjectOf, type ItemSummary } from '../../api/item-work.ts';
 import { currentLanguage } from '../../ui/i18n.ts';
+import { attachmentFields } from '../files/index.ts';
 
 export const claimSummary = graphql(`
   fragment ClaimSummary on WorkItem {
@@ -20,36 +21,37 @@ export function summariseClaim(item: ResultOf<typeof claimSummary>): ItemSummary
   return { subject, preview: description, previewIsOurs: false, updatedAt };
 }
 
-export const claimDetail = graphql(`
-  fragment ClaimDetail on WorkItem {
-    report: claim {
-      state
-      contractId
-      contractNumber
-      contractKind
-      contractProduct
-      occurredAt
-      place
-      description
-      iban
-      ibanOnFile
-      events {
-        id
-        step
-        at
-        authorName
-        text
-        items
-        amountCents
-        attachments {
+export const claimDetail = graphql(
+  `
+    fragment ClaimDetail on WorkItem {
+      report: claim {
+        state
+        contractId
+        contractNumber
+        contractKind
+        contractProduct
+        occurredAt
+        place
+        description
+        iban
+        ibanOnFile
+        events {
           id
-          name
-          url
+          step
+          at
+          authorName
+          text
+          items
+          amountCents
+          attachments {
+            ...AttachmentFields
+          }
         }
       }
     }
-  }
-`);
+  `,
+  [attachmentFields],
+);
 
 export type ClaimItem = ResultOf<typeof claimDetail>;
 export type Claim = NonNullable<ClaimItem['report']>;

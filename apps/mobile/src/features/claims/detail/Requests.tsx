@@ -1,0 +1,40 @@
+import { openRequests } from '@insurance/domain/claim-rules';
+import { Card } from '../../../ui/Card';
+import { Row, Stack } from '../../../ui/Stack';
+import { Heading, Text } from '../../../ui/Text';
+import { useDetailTexts } from './texts';
+import type { Claim } from './use-claim';
+
+export function Items({ items }: { items: readonly string[] }) {
+  if (items.length === 0) return null;
+  return (
+    <Stack gap="xs" role="list">
+      {items.map((item, index) => (
+        <Row key={index} gap="s" role="listitem" style={{ alignItems: 'flex-start' }}>
+          <Text aria-hidden colour="brand" strong style={{ flexShrink: 0 }}>
+            •
+          </Text>
+          <Text>{item}</Text>
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+/** What the agency has asked for and not yet been given. */
+export function Requests({ claim }: { claim: Claim }) {
+  const t = useDetailTexts();
+  const requests = openRequests(claim.events);
+  if (requests.length === 0) return null;
+  return (
+    <Card>
+      <Heading>{t('wanted')}</Heading>
+      {requests.map(({ id, items, text }) => (
+        <Stack key={id} gap="m">
+          <Items items={items} />
+          {text && <Text colour="muted">{text}</Text>}
+        </Stack>
+      ))}
+    </Card>
+  );
+}

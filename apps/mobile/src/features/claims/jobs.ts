@@ -1,0 +1,71 @@
+import { graphql } from '../../api/graphql';
+import { defineJob } from '../../outbox/job';
+
+const SubmitClaim = graphql(`
+  mutation SubmitClaim($input: SubmitClaimInput!) {
+    submitClaim(input: $input) {
+      claim {
+        id
+        number
+        submittedAt
+      }
+      problems {
+        code
+        path
+        retryAfterSeconds
+      }
+    }
+  }
+`);
+
+const AddInformation = graphql(`
+  mutation AddInformation($input: AddInformationInput!) {
+    addInformation(input: $input) {
+      claim {
+        id
+        state
+        updatedAt
+      }
+      problems {
+        code
+        path
+        retryAfterSeconds
+      }
+    }
+  }
+`);
+
+export interface Report {
+  contractId: string;
+  occurredAt: string;
+  place: string;
+  description: string;
+  iban: string | null;
+}
+
+export interface Receipt {
+  id: string;
+  number: string;
+  submittedAt: string;
+}
+
+export interface Information {
+  claimId: string;
+  text: string | null;
+}
+
+export const claimJob = defineJob<Report, Receipt>({
+  name: 'claim',
+  async submit(request, { input, ...ids }) {
+    const { submitClaim } = await request(SubmitClaim, { input: { ...input, ...ids } });
+    return { result: submitClaim.claim, problems: submitClaim.problems };
+  },
+});
+
+export const informationJob = defineJob<Information, { id: string }>({
+  name: 'information',
+  async submit(request, { input, ...ids }) {
+    const { addInformation } = await request(AddInformation, { input: { ...input, ...ids } });
+    return { result: addInformation.claim, problems: addInformation.problems };
+  },
+});

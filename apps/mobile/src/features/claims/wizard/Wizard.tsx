@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { track } from '../../../analytics';
+import { useInsurer } from '../../../api/insurer';
+import type { Customer } from '../../../api/sync';
+import { useDraft } from '../../../storage/use-draft';
+import { useVault } from '../../../storage/use-vault';
+import { takesClaims } from '../claim';
+import { claimPlace, draftKey, newDraft, type ClaimDraft, type Step } from '../drafts';
+import { reportOf } from './answers';
+import { ContractStep } from './ContractStep';
+import { EventStep } from './EventStep';
+import { FilesStep } from './FilesStep';
+import { PayoutStep } from './PayoutStep';
+import { ReviewStep } from './ReviewStep';
+import { WizardFrame } from './WizardFrame';
+
+const questions = { 2: EventStep, 3: FilesStep, 4: PayoutStep };
+const review = 5;
+
+interface Props {
+  id: string;
+  contractId?: string;
+  customer: Customer;
+}
+
+export function Wizard({ id, contractId, customer }: Props) {
+  const navigation = useNavigation();
+  const { work } = useVault();
+  const timeZone = useInsurer()?.timeZone ?? 'system';
+  const stored = useDraft<ClaimDraft>(claimPlace(id));
+  const [unsaved, setUnsaved] = useState(() => newDraft(id, { contractId }));
+  const draft = stored.value ?? unsaved;
+  /** How the step was reached, if from the review, to which Next and Back then return. */
+  const [detour, setDetour] = useState<'changing' | 'mending'>();
+
+  // Read afresh, since a form and a button can both change the draft within one render.
+  const latest = () => work.get<ClaimDraft>(draftKey(id)) ?? unsaved;
+  const change = (part: Partial<ClaimDraft>) =>
+    void stored.save({ ...latest(), ...part, savedAt: Date.now() });
+
+  const contracts = customer.contracts.filter(takesClaims);
+  const contract = contracts.find((each) => each.id === draft.contractId);
+  const setting = contract && { contract, account: customer.bankAccount, timeZone };
+  const step = setting ? draft.step : 1;
+  const report = setting && step === review ? reportOf(draft, setting) : undefined;
+  const mend = report && 'mend' in report ? report.mend : undefined;
+
+  function goTo(target: Step, how?: typeof detour) {
+    setDetour(how);
+    if (stored.value) change({ step: target });
+    else setUnsaved({ ...unsaved, step: target });
+  }
+  const next = () => goTo(detour ? review : ((step + 1) as Step));
+
+  // An answer can stop fitting, as when the contract is changed to one that began later.
+  const sendToMend = useEffectEvent((target: Step) => goTo(target, 'mending'));
+  useEffect(() => {
+    if (mend) sendToMend(mend);
+  }, [mend]);
+
+  // The arrow and Android's Back go one step back. Closing, swiping and a browser's Back leave.
+  const stepBack = useEffectEvent(() =>
+    goTo(detour === 'changing' ? review : ((step - 1) as Step)),
+  );
+  const canStepBack = step > 1 || detour === 'changing';
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (!canStepBack || event.data.action.type !== 'GO_BACK') return;
+        event.preventDefault();
+        stepBack();
+      }),
+    [navigation, canStepBack],
+  );
+
+  useEffect(() => track('claim_step_reached', { step }), [step]);
+
+  function content() {
+    if (!setting || step === 1) return <ContractStep {...{ contracts, draft, change, next }} />;
+    if (step !== review) {
+      const Question = questions[step];
+      return <Question {...{ draft, setting, change, next }} mending={detour === 'mending'} />;
+    }
+    if (!report || 'mend' in report) return null;
+    return <ReviewStep draft={draft} report={report} onChange={(to) => goTo(to, 'changing')} />;
+  }
+
+  return (
+    <WizardFrame step={step} stored={stored.value} saveFailed={stored.saveFailed}>
+      {content()}
+    </WizardFrame>
+  );
+}
