@@ -48,6 +48,12 @@ export async function createApp(services: Services, options: { trustedProxies: s
     securityHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined));
   });
 
+  // A transfer that ends during a shutdown would otherwise hold it up for a minute more, idle.
+  app.addHook('preClose', (done) => {
+    app.server.keepAliveTimeout = 1;
+    done();
+  });
+
   app.get('/healthz', () => ({ status: 'alive' }));
   app.get('/readyz', (_request, reply) =>
     services.database.ping().then(

@@ -43,6 +43,9 @@ export async function receive(request: FastifyRequest, path: string) {
     throw refusal('FILE_TOO_LARGE', 'file');
   }
 
+  // The parser would wait for ever on a client that left while it was being identified.
+  if (request.raw.destroyed) throw refusal('INVALID');
+
   const fields = new Map<string, unknown>();
   let file;
   try {
