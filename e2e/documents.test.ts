@@ -22,10 +22,7 @@ test('documents are filtered, read, shared and retracted', async ({ page, demo }
   await expect(row(page, 'Beitragsrechnung').first()).toBeVisible();
   await expect(row(page, /Regionalklasse|Versicherungsschein/)).toHaveCount(0);
   await expect(page.getByRole('radio', { name: 'Invoices' })).toBeFocused();
-  await filterBy(page, 'Sent by you');
-  await expect(heading(page, 'Nothing sent yet')).toBeVisible();
-  await expectAccessible(page, 'app-documents-filtered');
-  await button(page, 'Show all documents').click();
+  await filterBy(page, 'All');
 
   await test.step('a link that has run out is fetched anew', async () => {
     await page.route('/files/**', (route) => route.fulfill({ status: 403 }), { times: 1 });
@@ -60,11 +57,17 @@ test('documents are filtered, read, shared and retracted', async ({ page, demo }
     await page.setViewportSize({ width: 320, height: 640 });
     const browser = await page.context().newCDPSession(page);
     await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-    await page.goto('/documents');
+    await page.evaluate(() => sessionStorage.clear());
+    await signIn(page, '10000002');
+    await row(page, /^Documents/).click();
+    await filterBy(page, 'Sent by you');
+    await expect(heading(page, 'Nothing sent yet')).toBeVisible();
+    await expectAccessible(page, 'app-documents-filtered');
+    await button(page, 'Show all documents').click();
     await filterBy(page, 'Policies');
     await expectAccessible(page, 'app-documents-large');
     await row(page, 'Versicherungsschein').first().click();
-    await expect(page.locator('.textLayer').first()).toContainText('Lindner');
+    await expect(page.locator('.textLayer').first()).toContainText('HR-2201190');
     await expect(button(page, 'Share')).toBeInViewport({ ratio: 1 });
     await expectAccessible(page, 'app-viewer-large');
   });
@@ -88,7 +91,7 @@ test.describe(() => {
   }) => {
     const complaints = [];
     page.on('console', (message) => {
-      if (/Content Security Policy|Warning: .*(decode|load)/i.test(message.text()))
+      if (/Content Security Policy|Warning: .*(decode|fetch|Failed|Unable)/i.test(message.text()))
         complaints.push(message.text());
     });
     const desk = await documentDesk(demo.url);

@@ -18,7 +18,7 @@ afterEach(() => jest.restoreAllMocks());
 
 const vault = () => useSession.getState().vault;
 const reopen = (customerId = 'anna') => openVault(customerId, { lasting: true });
-const readableCopies = () => [...disk.files.keys()].filter((path) => path.includes('/cache/'));
+const readableCopies = () => [...disk.files.keys()].filter((path) => !path.includes('/sealed/'));
 const loseNetwork = () =>
   jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
 const untilKept = (id) =>

@@ -3,13 +3,11 @@ import {
   Client,
   createRequest,
   fetchExchange,
-  makeResult,
   type AnyVariables,
   type DocumentInput,
   type Exchange,
-  type Operation,
 } from 'urql';
-import { filter, map, merge, pipe } from 'wonka';
+import { replayExchange } from './replay-exchange';
 import { asText, send, ServerFault, Unreachable } from './transport';
 
 /** Runs a request with a valid access token, and once more if the token is refused. */
@@ -39,30 +37,9 @@ export const publicClient = createClient((request) => request({}), []);
 /** Types without an id are parts of their parent. */
 const keys = new Proxy({}, { get: () => (data: { id?: string }) => data.id ?? null });
 
-const keptOf = ({ kind, context }: Operation) =>
-  kind === 'query' ? (context.keptAnswer as Record<string, unknown> | undefined) : undefined;
-
-/** Answers a query that brings its own `keptAnswer`, which the cache then takes for the server's. */
-const keptExchange: Exchange =
-  ({ forward }) =>
-  (operations) =>
-    merge([
-      pipe(
-        operations,
-        filter((operation) => keptOf(operation) !== undefined),
-        map((operation) => makeResult(operation, { data: keptOf(operation) })),
-      ),
-      forward(
-        pipe(
-          operations,
-          filter((operation) => keptOf(operation) === undefined),
-        ),
-      ),
-    ]);
-
 /** One for each sign-in, so that its cache goes when the sign-in does. */
 export const createCustomerClient = (authorise: Authorise) =>
-  createClient(authorise, [cacheExchange({ keys }), keptExchange]);
+  createClient(authorise, [cacheExchange({ keys }), replayExchange]);
 
 /** Asks the server and gives the data. Throws `Unreachable` or `ServerFault`. */
 export async function request<Data, Variables extends AnyVariables>(

@@ -30,7 +30,7 @@ export function saveSync(cache: Shelf, { me, ...rest }: Start) {
 export function restoreSync(cache: Shelf, client: Client) {
   const sync = cache.get<LastSync>('sync');
   if (sync?.shape !== shape) return;
-  client.readQuery(StartQuery, {}, { requestPolicy: 'network-only', keptAnswer: sync.data });
+  client.readQuery(StartQuery, {}, { requestPolicy: 'network-only', replay: sync.data });
 }
 
 /** When the server last answered the start query. Undefined before that, and while signed out. */

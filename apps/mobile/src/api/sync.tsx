@@ -12,6 +12,7 @@ import { isInForeground, onForeground } from '../device/foreground';
 import { useVault } from '../storage/use-vault';
 import type { ResultOf } from './graphql';
 import { restoreSync, saveSync, useSyncIsSlow } from './last-sync';
+import { asReceived } from './replay-exchange';
 import { StartQuery } from './start-query';
 import { useLiveQuery } from './use-live-query';
 import { useOnReconnect } from './use-on-reconnect';
@@ -49,8 +50,9 @@ export function SyncProvider({ children }: PropsWithChildren) {
     const answer = await fetchAgain();
     clearTimeout(slow);
     useSyncIsSlow.setState(false);
-    if (answer.error || !answer.data) return;
-    saveSync(cache, answer.data);
+    const received = asReceived(answer);
+    if (answer.error || !received) return;
+    saveSync(cache, received);
     setSuccesses((count) => count + 1);
   }, [cache, fetchAgain]);
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useClient } from 'urql';
-import { useRefreshWithSync } from '../../api/sync';
+import { useRefreshWithSync, useSync } from '../../api/sync';
 import { useOnline } from '../../api/transport';
 import { useList } from '../../api/use-list';
 import { useVault } from '../../storage/use-vault';
@@ -20,9 +20,10 @@ const passes = (document: Document, { type, contractId }: Filter) =>
 function useCorrection(listsDiffer: boolean) {
   const client = useClient();
   const { cache } = useVault();
+  const { refresh } = useSync();
   useEffect(() => {
-    if (listsDiffer) updateKept(client, cache).catch(() => undefined);
-  }, [listsDiffer, client, cache]);
+    if (listsDiffer) Promise.all([updateKept(client, cache), refresh()]).catch(() => undefined);
+  }, [listsDiffer, client, cache, refresh]);
 }
 
 /** The server's list, or until it answers and without a network, the one on the device. */
