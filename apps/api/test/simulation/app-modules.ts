@@ -13,6 +13,7 @@ const hooks = registerHooks({
 const load = (path) => import(`../../../mobile/src/${path}.ts`);
 export const { createOutbox } = await load('outbox/runner');
 export const { isChangeable, storedName } = await load('outbox/job');
+export const { backOff, plan } = await load('outbox/schedule');
 export const { createShelf } = await load('storage/shelf');
 export const { jobKinds } = await load('app/job-kinds');
 hooks.deregister();

@@ -48,6 +48,8 @@ export function createOutbox(ports: Ports) {
     uploads.delete(fileId);
     const changes = 'setback' in outcome ? { tries: later(file.tries, outcome.setback) } : outcome;
     jobs.changeFile(job.id, fileId, { progress: undefined, tries: undefined, ...changes });
+    const isRefused = 'problem' in outcome && outcome.problem !== fileGone;
+    if (isRefused) jobs.change(job.id, { mayHaveArrived: false });
     await jobs.save(job.id);
   }
 
@@ -61,7 +63,8 @@ export function createOutbox(ports: Ports) {
         ? { ...file, uploaded: false, lost: file.problem === fileGone }
         : file,
     );
-    return { files };
+    // It goes out again, and an earlier request that is still under way may then succeed.
+    return { files, mayHaveArrived: !files.some(({ lost }) => lost) };
   }
 
   async function submit(job: Job, kind: JobKind) {

@@ -19,11 +19,8 @@ export const photoCompression: PhotoCompression = {
       const canvas = new OffscreenCanvas(scaled(image.width), scaled(image.height));
       const context = canvas.getContext('2d');
       if (!context) throw new Error('The browser gave no canvas');
-      // Unlike drawing the element, this fails on a photo that is cut short.
-      const bitmap = await createImageBitmap(new Blob([await photo.read()]));
       context.imageSmoothingQuality = 'high';
-      context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
-      bitmap.close();
+      context.drawImage(image, 0, 0, canvas.width, canvas.height);
       return blobFile(await canvas.convertToBlob({ type: `image/${format}`, quality }), photo.name);
     }),
 };

@@ -57,6 +57,8 @@ export const pickers: Pickers = {
     return picked.status === 'ok' ? picked.value : picked;
   },
   async recover() {
+    // Android may end only the screen, and then the call that opened the picker never returns.
+    isOpen = false;
     const pending = await attempt(async () => {
       const result = await getPendingResultAsync();
       return result && 'assets' in result ? photosOf(result) : undefined;

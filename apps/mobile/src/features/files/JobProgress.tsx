@@ -39,7 +39,8 @@ function QueuedFile({ job, file, canRemove }: { job: Job; file: JobFile; canRemo
   const open = useOpenFile();
   const status = fileStatus(file);
   const state = t(status, { percent: percent(file.progress ?? 0) });
-  const isHere = file.problem !== fileGone && job.result === undefined;
+  const isSent = job.result !== undefined;
+  const isHere = file.problem !== fileGone && !isSent;
   return (
     <FileRow
       name={file.name}
@@ -48,7 +49,7 @@ function QueuedFile({ job, file, canRemove }: { job: Job; file: JobFile; canRemo
       detail={`${state} · ${format.fileSize(file.size)}`}
       detailColour={statusColours[status]}
       problem={file.problem && problemText(file.problem)}
-      onOpen={isHere ? () => open.local(file) : undefined}
+      onOpen={isHere ? () => open.local(file) : isSent ? () => open.sent(file) : undefined}
       onRemove={
         canRemove && status === 'failed' ? () => outbox.removeFile(job.id, file.id) : undefined
       }

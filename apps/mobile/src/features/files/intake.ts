@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { localCopies } from '../../device/local-copy';
 import { pickers } from '../../device/pickers';
 import type { PickedFile, Source } from '../../device/pickers/types';
 import { attempt } from '../../device/result';
@@ -61,9 +60,11 @@ export async function pickInto(shelf: Shelf, source: Source, request: Request) {
 /** For the start of a sign-in: rescues an interrupted photo, and removes readable leftovers. */
 export async function recoverPicked(shelf: Shelf) {
   const request = shelf.get<Request>(openPickerKey);
-  const [picked] = await Promise.all([pickers.recover(), localCopies.removeAll()]);
+  const picked = await pickers.recover();
   // Without the record it was another customer who took the photo.
-  if (request) await takeIn(shelf, request, picked);
-  if (request) await attempt(() => shelf.remove(openPickerKey));
+  if (request) {
+    await takeIn(shelf, request, picked);
+    await attempt(() => shelf.remove(openPickerKey));
+  }
   await pickers.removeCopies();
 }

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { storedName, type LocalFile } from '../../outbox/job';
+import { useVault } from '../../storage/use-vault';
+import { useShowFile } from '../documents';
 
 export interface Attachment {
   id: string;
@@ -10,10 +12,10 @@ export interface Attachment {
 
 export function useOpenFile() {
   const navigation = useNavigation();
+  const show = useShowFile();
+  const { work } = useVault();
   return {
-    local: (file: LocalFile) =>
-      navigation.navigate({ name: 'Viewer', params: { file: storedName(file) } } as never),
-    sent: ({ id }: Attachment) =>
-      navigation.navigate({ name: 'Viewer', params: { attachmentId: id } } as never),
+    local: (file: LocalFile) => show({ ...file, read: () => work.getFile(storedName(file)) }),
+    sent: ({ id }: { id: string }) => navigation.navigate('Viewer', { kind: 'attachment', id }),
   };
 }

@@ -5,13 +5,16 @@ import { randomUUID } from '../../device/random';
 import { attempt } from '../../device/result';
 import { storedName, type LocalFile } from '../../outbox/job';
 import type { Shelf } from '../../storage/shelf';
-import { headLength, typeOf } from './file-type';
+import { headLength, isCutShort, typeOf } from './file-type';
 
 /** Why the app will not take a file: a code of the API's, or a trouble of the device. */
 export interface Refused {
   name: string;
   problem: string;
 }
+
+/** More than any phone's camera makes, and more than its memory should be asked to hold. */
+const mostBytesToShrink = 100 * 2 ** 20;
 
 /** A photo that needs it is made smaller. If that fails, the server can still do it. */
 async function reduced(photo: PickedFile, mime: string) {
@@ -32,6 +35,8 @@ async function contentOf(picked: PickedFile) {
   const mime = typeOf(await picked.read(headLength));
   if (picked.size === 0) return 'FILE_EMPTY';
   if (!mime) return 'FILE_TYPE';
+  if (picked.size > mostBytesToShrink) return 'FILE_TOO_LARGE';
+  if (mime !== 'application/pdf' && isCutShort(await picked.read())) return 'FILE_DAMAGED';
   const file = mime === 'application/pdf' ? picked : await reduced(picked, mime);
   if (!file) return 'IMAGE_TOO_LARGE';
   try {

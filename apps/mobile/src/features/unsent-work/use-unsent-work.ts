@@ -3,13 +3,14 @@ import { useAllJobs } from '../../outbox/use-outbox';
 import { useVault } from '../../storage/use-vault';
 import { useUnsentTexts } from './texts';
 
-/** A job's kind, or a draft's key, tells its sort by how it begins. The first that fits counts. */
+/** A job's kind, or a draft's key, tells its sort by how it begins. */
 const sorts = [
   ['message', /^message/],
   ['document', /^document/],
-  ['information', /^(claim.?)?information/i],
+  ['information', /^information/],
   ['claim', /^claim/],
-  ['statement', /^(accident.?)?statement/i],
+  ['statement', /^accident-statement/],
+  ['legal', /^legal-request/],
 ] as const;
 
 type Sort = (typeof sorts)[number][0] | 'other';

@@ -1,0 +1,58 @@
+import { describe, expect, test } from 'vitest';
+import { backOff, plan } from './app-modules.ts';
+
+const job = (id, rest = {}) => ({ id, files: [], problems: [], ...rest });
+const file = (id, rest = {}) => ({ id, uploaded: false, ...rest });
+const failed = (failures, notBefore) => ({ tries: { failures, notBefore } });
+const started = (jobs, now = 0) => plan(jobs, now).steps.map((step) => step.fileId ?? step.jobId);
+
+describe('the plan', () => {
+  test('uploads two files at once, and submits a job only when all of its files are up', () => {
+    const files = [
+      file('a', { uploaded: true }),
+      file('b', { progress: 0.5 }),
+      file('c'),
+      file('d'),
+    ];
+    expect(started([job('claim', { files }), job('message')])).toEqual(['c', 'message']);
+  });
+
+  test('lets neither a failing nor a refused file hold up anything else', () => {
+    const stuck = [
+      file('a', failed(9, 0)),
+      file('b', failed(9, 0)),
+      file('c', { problem: 'FILE_TYPE' }),
+    ];
+    const jobs = [
+      job('first', { lane: 'thread', files: stuck }),
+      job('second', { lane: 'thread' }),
+      job('third', { files: [file('d')] }),
+    ];
+    expect(started(jobs)).toEqual(['d', 'a', 'second']);
+  });
+
+  test('keeps a lane in order until its first job has failed three times', () => {
+    const lane = (failures) => [
+      job('first', { lane: 'thread', ...failed(failures, 5000) }),
+      job('second', { lane: 'thread' }),
+    ];
+    expect(plan(lane(2), 0)).toEqual({ steps: [], wakeAt: 5000 });
+    expect(started(lane(2), 5000)).toEqual(['first']);
+    expect(started(lane(3))).toEqual(['second']);
+  });
+
+  test('leaves a refused job to the customer', () => {
+    expect(plan([job('one', { problems: [{ code: 'NOT_FOUND' }] })], 0)).toEqual({ steps: [] });
+  });
+});
+
+test.each([
+  ['a first failure', 0, {}, 1, [1000, 2000]],
+  ['a fourth', 3, {}, 4, [8000, 16_000]],
+  ['a hundredth', 99, {}, 100, [150_000, 300_000]],
+  ['a 429', 0, { retryAfterSeconds: 600 }, 1, [600_000, 600_000]],
+  ['no network', 3, { offline: true }, 3, [1000, 1000]],
+])('the wait after %s', (_, before, setback, failures, waits) => {
+  const tries = [0, 1].map((random) => backOff({ failures: before }, setback, 0, random));
+  expect(tries).toEqual(waits.map((notBefore) => ({ failures, notBefore })));
+});
