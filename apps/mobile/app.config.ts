@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const { light, dark } = palettes;
 const applicationId = 'example.lindenhof.service';
+const faceIDPermission = 'Entsperren Sie die App mit Face ID. / Unlock the app with Face ID.';
 
 const config: ExpoConfig = {
   name: 'Lindenhof',
@@ -22,6 +23,7 @@ const config: ExpoConfig = {
       backgroundColor: light.brand,
     },
     blockedPermissions: [
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       // The PDF viewer's helper library asks for it, for downloads that this app never gives it.
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
@@ -42,7 +44,8 @@ const config: ExpoConfig = {
     ],
     ['expo-localization', { supportedLocales: ['de', 'en'] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: light.brand }],
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-local-authentication', { faceIDPermission }],
+    ['expo-secure-store', { faceIDPermission, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       {

@@ -9,6 +9,7 @@ const ownFormat = [
   'expo',
   '@expo',
   '@shopify/flash-list',
+  '@noble/hashes',
 ];
 
 const project = (platform) => ({

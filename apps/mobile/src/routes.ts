@@ -1,3 +1,4 @@
+import type { ProfilePart, StatementKind } from '@insurance/domain/profile-rules';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -11,6 +12,16 @@ export type Routes = {
   SignIn: undefined;
   Register: undefined;
   Activate: undefined;
+  ForgotPassword: undefined;
+  ResetPassword: undefined;
+  Statement: { kind: StatementKind };
+
+  Lock: undefined;
+  Unlock: undefined;
+  EnableLock: undefined;
+  EditProfile: { part: ProfilePart };
+  ChangePassword: undefined;
+  Devices: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Contract: { id: string };

@@ -68,7 +68,7 @@ void describe('the native projects', () => {
     const asked = [...manifest().matchAll(/<uses-permission [^>]*>/g)]
       .filter(([element]) => !element.includes('tools:node="remove"'))
       .map(([element]) => /permission\.(\w+)/.exec(element)?.[1]);
-    assert.deepEqual(asked.sort(), ['INTERNET', 'VIBRATE']);
+    assert.deepEqual(asked.sort(), ['INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']);
   });
 
   void test('Android keeps the app out of backups and allows no plain HTTP', () => {
@@ -81,6 +81,7 @@ void describe('the native projects', () => {
     // The development client's; a build phase strips it from release builds.
     assert.deepEqual(explained.map(([, name]) => name).sort(), [
       'Camera',
+      'FaceID',
       'LocalNetwork',
       'PhotoLibrary',
     ]);

@@ -41,6 +41,6 @@ export function stateAfter(state: WorkState, action: WorkAction): WorkState | un
 }
 
 /** These follow their subject's own steps: closing one by hand would leave the customer unanswered. */
-const decidedKinds: readonly WorkKind[] = ['CLAIM'];
+const decidedKinds: readonly WorkKind[] = ['CLAIM', 'PROFILE_CHANGE'];
 
 export const canMoveByHand = (kind: WorkKind) => !decidedKinds.includes(kind);

@@ -10,6 +10,7 @@ import { screenReader } from '../device/screen-reader';
 import { hideSplash, keepSplash } from '../device/splash';
 import { StatusBar } from '../device/status-bar';
 import { RecoverPhotos } from '../features/files/RecoverPhotos';
+import { LockGate } from '../features/lock/LockGate';
 import { PushBanner } from '../features/notifications/PushBanner';
 import { useLanguage } from '../language/language';
 import { OutboxProvider } from '../outbox/use-outbox';
@@ -20,7 +21,7 @@ import { PaletteContext } from '../ui/theme';
 import { jobKinds } from './job-kinds';
 import { KeptOffline } from './KeptOffline';
 import { Navigation } from './Navigation';
-import { signedInScreens, signedOutScreens } from './screens';
+import { lockedScreens, signedInScreens, signedOutScreens } from './screens';
 import { startUp } from './start-up';
 
 keepSplash();
@@ -66,9 +67,11 @@ function Screens() {
               <OutboxProvider session={session} kinds={jobKinds}>
                 <RecoverPhotos />
                 <KeptOffline />
-                <Navigation screens={signedInScreens}>
-                  <PushBanner />
-                </Navigation>
+                <LockGate lockScreen={<Navigation screens={lockedScreens} overlay />}>
+                  <Navigation screens={signedInScreens}>
+                    <PushBanner />
+                  </Navigation>
+                </LockGate>
               </OutboxProvider>
             </SyncProvider>
           </VaultContext>

@@ -31,10 +31,12 @@ function linkingFor(screens: StackScreen[]): LinkingOptions<Routes> {
 interface Props extends PropsWithChildren {
   screens: StackScreen[];
   initialState?: InitialState;
+  /** Lies over another stack, which keeps the browser's address and title. */
+  overlay?: boolean;
 }
 
 /** A stack of screens. Children stand above it, on every screen. */
-export function Navigation({ screens, initialState, children }: Props) {
+export function Navigation({ screens, initialState, overlay, children }: Props) {
   const palette = usePalette();
   const insurerName = useInsurer()?.name;
   const colors = { ...DefaultTheme.colors, background: palette.background, primary: palette.brand };
@@ -42,10 +44,11 @@ export function Navigation({ screens, initialState, children }: Props) {
   return (
     <NavigationContainer
       theme={{ ...DefaultTheme, colors }}
-      linking={linkingFor(screens)}
+      linking={overlay ? undefined : linkingFor(screens)}
       initialState={initialState}
       onReady={hideSplash}
       documentTitle={{
+        enabled: !overlay,
         formatter: (options) => [options?.title, insurerName].filter(Boolean).join(' · '),
       }}
     >

@@ -1,6 +1,12 @@
 // Screens that the first paint does not need. In a browser they are one script, fetched afterwards,
 // and the form libraries with them.
 export { ActivateScreen } from '../features/access/ActivateScreen';
+export { ChangePasswordScreen } from '../features/access/ChangePasswordScreen';
+export { DevicesScreen } from '../features/access/DevicesScreen';
+export { EnableLockScreen } from '../features/lock/EnableLockScreen';
+export { UnlockScreen } from '../features/lock/UnlockScreen';
+export { EditProfileScreen } from '../features/profile/EditProfileScreen';
+export { StatementScreen } from '../features/profile/StatementScreen';
 export { RegisterScreen } from '../features/access/RegisterScreen';
 export { SignInScreen } from '../features/access/SignInScreen';
 export { AddInformationScreen } from '../features/claims/detail/AddInformationScreen';

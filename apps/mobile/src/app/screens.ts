@@ -1,5 +1,6 @@
 import type { FunctionComponent } from 'react';
 import { WelcomeScreen } from '../features/access/WelcomeScreen';
+import { LockScreen } from '../features/lock/LockScreen';
 import type { Routes } from '../routes';
 import { later } from './later';
 import { Tabs } from './Tabs';
@@ -18,6 +19,15 @@ export const signedOutScreens: StackScreen[] = [
   { name: 'SignIn', path: 'sign-in', component: later('SignInScreen') },
   { name: 'Register', path: 'register', component: later('RegisterScreen') },
   { name: 'Activate', path: 'activate', component: later('ActivateScreen') },
+  { name: 'ForgotPassword', path: 'forgot-password', component: later('RegisterScreen') },
+  { name: 'ResetPassword', path: 'reset-password', component: later('ActivateScreen') },
+  { name: 'Statement', path: 'about/:kind', component: later('StatementScreen') },
+];
+
+/** They lie over the signed-in screens and have no address. None may show anything personal. */
+export const lockedScreens: StackScreen[] = [
+  { name: 'Lock', path: '', component: LockScreen },
+  { name: 'Unlock', path: '', component: later('UnlockScreen') },
 ];
 
 export const signedInScreens: StackScreen[] = [
@@ -25,6 +35,11 @@ export const signedInScreens: StackScreen[] = [
   { name: 'NewClaim', path: 'claims/new', component: later('NewClaimScreen') },
   { name: 'Claim', path: 'claims/:id', component: later('ClaimScreen') },
   { name: 'AddInformation', path: 'claims/:claimId/add', component: later('AddInformationScreen') },
+  { name: 'EditProfile', path: 'profile/edit/:part', component: later('EditProfileScreen') },
+  { name: 'ChangePassword', path: 'profile/password', component: later('ChangePasswordScreen') },
+  { name: 'Devices', path: 'profile/devices', component: later('DevicesScreen') },
+  { name: 'EnableLock', path: 'profile/lock', component: later('EnableLockScreen') },
+  { name: 'Statement', path: 'about/:kind', component: later('StatementScreen') },
   { name: 'Contract', path: 'contracts/:id', component: later('ContractScreen') },
   { name: 'Documents', path: 'documents', component: later('DocumentsScreen') },
   { name: 'Viewer', path: 'view/:kind/:id', component: later('ViewerScreen') },

@@ -5,6 +5,7 @@ import { documentViewer } from '../device/document-viewer';
 import { onForeground } from '../device/foreground';
 import { localCopies } from '../device/local-copy';
 import { prepareOfflineStart } from '../device/offline-start';
+import { watchAbsence } from '../session/lock';
 import { finishSignOut, restoreSession, useSession } from '../session/session';
 import { loadLaterScreens } from './later';
 
@@ -21,6 +22,7 @@ export function startUp() {
   void localCopies.removeAll();
   const stops = [
     watchConnection(),
+    watchAbsence(),
     useConnection.subscribe((now, before) => {
       if (now.online && !before.online) catchUp();
     }),

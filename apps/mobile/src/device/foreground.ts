@@ -9,3 +9,24 @@ export function onForeground(listener: () => void) {
   });
   return () => subscription.remove();
 }
+
+/** Not for `inactive`, which a system dialog or a glance at the notifications causes. */
+export function onBackground(listener: () => void) {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'background') listener();
+  });
+  return () => subscription.remove();
+}
+
+/** Calls back once: now, or when the app comes to the front. Gives the function that cancels it. */
+export function whenInForeground(listener: () => void) {
+  if (isInForeground()) {
+    listener();
+    return undefined;
+  }
+  const stop = onForeground(() => {
+    stop();
+    listener();
+  });
+  return stop;
+}

@@ -1,6 +1,7 @@
 import { publicClient, request, type Authorise } from '../api/client';
 import { graphql } from '../api/graphql';
 import { storeSignIn, type StoredSignIn } from './stored-sign-in';
+import { useSignInUnavailable } from './unavailable';
 
 const Refresh = graphql(`
   mutation Refresh($input: RefreshInput!) {
@@ -33,8 +34,13 @@ export function createCredentials(
   // Only the server's refusal ends the sign-in. A network failure throws, and changes nothing.
   async function refresh() {
     const input = { refreshToken: stored.refreshToken };
-    const { tokens } = (await request(publicClient, Refresh, { input })).refresh;
+    const answer = await request(publicClient, Refresh, { input }).catch((error: unknown) => {
+      if (!closed) useSignInUnavailable.setState(true, true);
+      throw error;
+    });
     if (closed) throw new SignInEnded();
+    useSignInUnavailable.setState(false, true);
+    const { tokens } = answer.refresh;
     // In a browser, another tab may have signed someone else in.
     if (tokens?.customerId !== stored.customerId) {
       onRefused();

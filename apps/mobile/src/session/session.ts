@@ -3,11 +3,16 @@ import { create } from 'zustand';
 import { createCustomerClient, publicClient, request, type Authorise } from '../api/client';
 import { graphql } from '../api/graphql';
 import { documentViewer } from '../device/document-viewer';
+import { deviceName } from '../device/name';
 import { attempt } from '../device/result';
 import { secrets } from '../device/secrets';
+import { handSettingsTo, resetSettings } from '../settings/settings';
 import { openVault, wipeCache, wipeVault, type Vault } from '../storage/vault';
 import { createCredentials } from './credentials';
+import { restoreLock, turnLockOff } from './lock';
 import { forgetSignIn, readSignIn, storeSignIn, type StoredSignIn } from './stored-sign-in';
+import { forgetVerifier } from './stored-verifier';
+import { useSignInUnavailable } from './unavailable';
 
 type Session =
   | { status: 'starting' }
@@ -37,19 +42,23 @@ async function vaultOf({ customerId, ownDevice }: StoredSignIn) {
 
 async function open(stored: StoredSignIn, accessToken?: string) {
   const vault = await vaultOf(stored);
-  if (!vault) return become({ status: 'unreadable' });
+  if (!vault || !(await restoreLock(stored))) return become({ status: 'unreadable' });
+  useSignInUnavailable.setState(false, true);
   const { authorise, close } = createCredentials(stored, accessToken, () => {
-    void leave({ expired: true });
+    void leave({ expired: true, refused: true });
   });
   const client = createCustomerClient(authorise);
   become({ status: 'signedIn', customerId: stored.customerId, client, authorise, vault, close });
 }
 
-async function leave({ expired }: { expired: boolean }) {
+/** After `expired`, unsent work and settings wait. `refused` means that the server knows already. */
+async function leave({ expired, refused }: { expired: boolean; refused?: boolean }) {
   const session = useSession.getState();
   if (session.status !== 'signedIn') return;
   const stored = session.close();
-  if (!expired) await storeSignIn('ending', stored);
+  if (!refused) await storeSignIn('ending', stored);
+  if (!expired) resetSettings();
+  await forgetVerifier(session.vault);
   await (expired ? wipeCache() : wipeVault());
   await Promise.all([forgetSignIn('sign-in'), documentViewer.removeCopies()]);
   become({ status: 'signedOut', expired });
@@ -81,11 +90,40 @@ export async function signOut() {
   await finishSignOut();
 }
 
+/** The way past a lock for someone who has forgotten the password. It loses no unsent work. */
+export async function signInAgain() {
+  await leave({ expired: true });
+  await finishSignOut();
+}
+
+export async function disableLock() {
+  const session = useSession.getState();
+  await turnLockOff();
+  if (session.status === 'signedIn') await forgetVerifier(session.vault);
+}
+
 export async function restoreSession() {
   const stored = await readSignIn('sign-in');
   if (stored.status !== 'ok') become({ status: 'unreadable' });
   else if (stored.value) await open(stored.value);
   else become({ status: 'signedOut', expired: false });
+}
+
+const NameDevice = graphql(`
+  mutation NameDevice($name: String!) {
+    nameDevice(name: $name) {
+      problems {
+        code
+      }
+    }
+  }
+`);
+
+/** If this fails, the list of devices merely shows one without a name. */
+function nameThisDevice() {
+  const session = useSession.getState();
+  if (session.status !== 'signedIn') return;
+  request(session.client, NameDevice, { name: deviceName() }).catch(() => undefined);
 }
 
 interface Tokens {
@@ -108,7 +146,9 @@ export async function startSession<Problem>(
     const ownDevice = !secrets.mayBeShared || rememberDevice === true;
     const stored = { customerId, refreshToken, ownDevice };
     await storeSignIn('sign-in', stored);
+    handSettingsTo(customerId);
     await open(stored, accessToken);
+    nameThisDevice();
   }
   return problems;
 }

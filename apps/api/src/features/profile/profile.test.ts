@@ -4,7 +4,7 @@ import { removeFolder, temporaryFolder } from '@insurance/test-support/demo';
 import { writeGdvFile } from '@insurance/test-support/gdv';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { useApi } from '../../../test/harness.ts';
-import { atOnce, codesOf, mutation, refused, signIn } from '../../../test/operations.ts';
+import { atOnce, codesOf, move, mutation, refused, signIn } from '../../../test/operations.ts';
 import { changeAddress, decide, itemOf, newAddress } from '../../../test/profile-operations.ts';
 import { gdvFile, importPortfolio } from '../portfolio/index.ts';
 
@@ -105,6 +105,11 @@ describe('an address', () => {
     await withdraw(customer, 'ADDRESS');
     expect(await decide(clerk, item)).toMatchObject(refused('CHANGED_MEANWHILE'));
     expect(await me('address { street }')).toEqual({ address: { street: 'Altweg 1' } });
+  });
+
+  test('leaves the queue only by a decision', async () => {
+    const item = await itemOf(clerk, (await changeAddress(customer)).change);
+    expect(await move(clerk, item, 'CLOSE')).toMatchObject(refused('NOT_ALLOWED'));
   });
 });
 

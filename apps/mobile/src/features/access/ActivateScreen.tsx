@@ -1,16 +1,14 @@
 import { activateForm } from '@insurance/domain/access-forms';
 import { useEffect } from 'react';
-import { publicClient, request } from '../../api/client';
-import { startSession } from '../../session/session';
 import { Submit } from '../../ui/forms/Submit';
 import { TextField } from '../../ui/forms/TextField';
 import { useForm } from '../../ui/forms/use-form';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { forgetCodeRequest, useCodeRequest } from './code-request';
+import { forgetCodeRequest, useCodeRequest, useIsForgotten } from './code-request';
 import { NewCode } from './NewCode';
-import { Activate } from './operations';
 import { OwnDeviceField } from './OwnDeviceField';
+import { setPassword } from './set-password';
 import { useAccessTexts } from './texts';
 
 const blank = { customerNumber: '', code: '', password: '', rememberDevice: false };
@@ -18,9 +16,8 @@ const blank = { customerNumber: '', code: '', password: '', rememberDevice: fals
 export function ActivateScreen() {
   const t = useAccessTexts();
   const { details } = useCodeRequest();
-  const form = useForm(activateForm, blank, (input) =>
-    startSession(input, async () => (await request(publicClient, Activate, { input })).activate),
-  );
+  const forgotten = useIsForgotten();
+  const form = useForm(activateForm, blank, (input) => setPassword(input, { forgotten }));
   const field = { control: form.control, onSubmit: form.submit };
 
   const { resetField } = form;
@@ -32,7 +29,7 @@ export function ActivateScreen() {
   useEffect(() => forgetCodeRequest, []);
 
   return (
-    <Screen title={t('activate')}>
+    <Screen title={t(forgotten ? 'reset' : 'activate')}>
       {details && <Notice tone="info" text={t(`sent${details.channel}`)} />}
       <TextField
         {...field}
@@ -40,7 +37,13 @@ export function ActivateScreen() {
         kind="customerNumber"
         label={t('customerNumber')}
       />
-      <TextField {...field} name="code" kind="code" label={t('code')} hint={t('codeHint')} />
+      <TextField
+        {...field}
+        name="code"
+        kind="code"
+        label={t(forgotten ? 'resetCode' : 'code')}
+        hint={t('codeHint')}
+      />
       <TextField
         {...field}
         name="password"
@@ -49,7 +52,7 @@ export function ActivateScreen() {
         hint={t('newPasswordHint')}
       />
       <OwnDeviceField control={form.control} />
-      <Submit form={form} label={t('activateAccount')} />
+      <Submit form={form} label={t(forgotten ? 'savePassword' : 'activateAccount')} />
       <NewCode />
     </Screen>
   );

@@ -7,7 +7,7 @@ import { Section } from '../../ui/Card';
 import { FailureNotice, useDuration } from '../../ui/forms/FailureNotice';
 import { useAction } from '../../ui/forms/use-action';
 import { Notice } from '../../ui/Notice';
-import { requestCode, useCodeRequest } from './code-request';
+import { requestCode, useCodeRequest, useIsForgotten } from './code-request';
 import { useAccessTexts } from './texts';
 
 function NewSmsButton({ sentAt, onPress }: { sentAt: number; onPress: () => unknown }) {
@@ -32,6 +32,7 @@ export function NewCode() {
   const navigation = useNavigation();
   const smsAvailable = useInsurer()?.smsAvailable !== false;
   const { details, smsSentAt = 0, count } = useCodeRequest();
+  const forgotten = useIsForgotten();
   const { run, failure } = useAction();
 
   if (!details) {
@@ -40,13 +41,16 @@ export function NewCode() {
         <Button
           kind="secondary"
           label={t('requestCode')}
-          onPress={() => navigation.navigate('Register', undefined, { pop: true })}
+          onPress={() =>
+            navigation.navigate(forgotten ? 'ForgotPassword' : 'Register', undefined, { pop: true })
+          }
         />
       </Section>
     );
   }
 
-  const sendBy = (channel: CodeChannel) => () => run(() => requestCode({ ...details, channel }));
+  const sendBy = (channel: CodeChannel) => () =>
+    run(() => requestCode({ ...details, channel }, { forgotten }));
   return (
     <Section title={t('noCode')}>
       {smsAvailable ? (

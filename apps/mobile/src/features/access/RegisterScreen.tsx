@@ -4,6 +4,7 @@ import { dayAt } from '@insurance/domain/calendar';
 import { useState } from 'react';
 import { useInsurer } from '../../api/insurer';
 import type { ScreenProps } from '../../routes';
+import { Button } from '../../ui/Button';
 import { BirthDateField } from '../../ui/forms/BirthDateField';
 import { RadioField } from '../../ui/forms/ChoiceFields';
 import { Submit } from '../../ui/forms/Submit';
@@ -12,7 +13,7 @@ import { useForm } from '../../ui/forms/use-form';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { requestCode } from './code-request';
+import { requestCode, useIsForgotten } from './code-request';
 import { useAccessTexts } from './texts';
 
 const blank = {
@@ -27,18 +28,22 @@ const blank = {
 export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
   const t = useAccessTexts();
   const { timeZone = 'UTC', country = 'DE', smsAvailable = true } = useInsurer() ?? {};
+  const forgotten = useIsForgotten();
+  const goOn = () =>
+    navigation.navigate(forgotten ? 'ResetPassword' : 'Activate', undefined, { pop: true });
   const [openedAt] = useState(() => new Date());
   const schema = registerForm({ today: dayAt(openedAt, timeZone), country });
 
   const form = useForm(schema, blank, async (details) => {
-    const problems = await requestCode(smsAvailable ? details : { ...details, channel: 'POST' });
-    if (problems.length === 0) navigation.navigate('Activate', undefined, { pop: true });
+    const channel = smsAvailable ? details.channel : 'POST';
+    const problems = await requestCode({ ...details, channel }, { forgotten });
+    if (problems.length === 0) goOn();
     return problems;
   });
   const { control } = form;
 
   return (
-    <Screen title={t('register')}>
+    <Screen title={t(forgotten ? 'forgot' : 'register')}>
       <Text colour="muted">{t('registerIntro')}</Text>
       <TextField
         control={control}
@@ -49,15 +54,19 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
       />
       <BirthDateField control={control} name="birthDate" label={t('birthDate')} />
       <TextField control={control} name="postcode" kind="postcode" label={t('postcode')} />
-      <TextField
-        control={control}
-        name="email"
-        kind="email"
-        label={t('email')}
-        hint={t('contactHint')}
-        optional
-      />
-      <TextField control={control} name="phone" kind="phone" label={t('phone')} optional />
+      {!forgotten && (
+        <>
+          <TextField
+            control={control}
+            name="email"
+            kind="email"
+            label={t('email')}
+            hint={t('contactHint')}
+            optional
+          />
+          <TextField control={control} name="phone" kind="phone" label={t('phone')} optional />
+        </>
+      )}
       {smsAvailable ? (
         <RadioField
           control={control}
@@ -73,6 +82,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
         <Notice tone="info" text={t('smsDown')} />
       )}
       <Submit form={form} label={t('sendCode')} />
+      {forgotten && <Button kind="quiet" label={t('haveCode')} onPress={goOn} />}
     </Screen>
   );
 }

@@ -1,21 +1,34 @@
 import { signInForm } from '@insurance/domain/access-forms';
+import { track } from '../../analytics';
 import { publicClient, request } from '../../api/client';
+import type { ScreenProps } from '../../routes';
+import { notePassword } from '../../session/lock-password';
 import { startSession, useSession } from '../../session/session';
-import { Submit } from '../../ui/forms/Submit';
+import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/forms/TextField';
 import { useForm } from '../../ui/forms/use-form';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
 import { SignIn } from './operations';
 import { OwnDeviceField } from './OwnDeviceField';
+import { SignInNotice } from './SignInNotice';
 import { useAccessTexts } from './texts';
 
-export function SignInScreen() {
+const blank = { login: '', password: '', rememberDevice: false };
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const t = useAccessTexts();
   const expired = useSession((session) => session.status === 'signedOut' && session.expired);
-  const form = useForm(signInForm, { login: '', password: '', rememberDevice: false }, (input) =>
-    startSession(input, async () => (await request(publicClient, SignIn, { input })).signIn),
-  );
+  const form = useForm(signInForm, blank, async (input) => {
+    const signIn = async () => (await request(publicClient, SignIn, { input })).signIn;
+    const problems = await startSession(input, signIn);
+    if (problems.length === 0) {
+      void notePassword(input.password);
+      track('signed_in');
+    }
+    return problems;
+  });
   const field = { control: form.control, onSubmit: form.submit };
 
   return (
@@ -24,7 +37,15 @@ export function SignInScreen() {
       <TextField {...field} name="login" kind="login" label={t('login')} />
       <TextField {...field} name="password" kind="password" label={t('password')} />
       <OwnDeviceField control={form.control} />
-      <Submit form={form} label={t('signIn')} />
+      <Stack gap="m">
+        <SignInNotice failure={form.failure} />
+        <Button label={t('signIn')} onPress={form.submit} busy={form.busy} />
+        <Button
+          kind="quiet"
+          label={t('forgot')}
+          onPress={() => navigation.navigate('ForgotPassword')}
+        />
+      </Stack>
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { Frame, ScreenTitle, Scroll } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
+import { StatementButtons } from '../profile';
 import { DemoSignIns } from './DemoSignIns';
 import { useAccessTexts } from './texts';
 
@@ -61,6 +62,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </Stack>
 
         {insurer?.isDemo && <DemoSignIns />}
+        <StatementButtons />
       </Scroll>
     </Frame>
   );

@@ -1,8 +1,9 @@
+import { useRoute } from '@react-navigation/native';
 import type { VariablesOf } from 'gql.tada';
 import { create } from 'zustand';
 import { publicClient, request } from '../../api/client';
 import { refreshInsurer } from '../../api/insurer';
-import { Register } from './operations';
+import { ForgotPassword, Register } from './operations';
 
 type Details = VariablesOf<typeof Register>['input'];
 
@@ -13,8 +14,13 @@ export const useCodeRequest = create<{ details?: Details; count: number; smsSent
 
 export const forgetCodeRequest = () => useCodeRequest.setState({ count: 0 }, true);
 
-export async function requestCode(details: Details) {
-  const { problems } = (await request(publicClient, Register, { input: details })).register;
+/** The two screens that ask for a code and take it serve registration and a forgotten password. */
+export const useIsForgotten = () => ['ForgotPassword', 'ResetPassword'].includes(useRoute().name);
+
+export async function requestCode(details: Details, { forgotten }: { forgotten: boolean }) {
+  const { problems } = forgotten
+    ? (await request(publicClient, ForgotPassword, { input: details })).forgotPassword
+    : (await request(publicClient, Register, { input: details })).register;
   if (problems.length === 0) {
     useCodeRequest.setState(({ count, smsSentAt }) => ({
       details,

@@ -68,3 +68,26 @@ export const Register = graphql(`
     }
   }
 `);
+
+export const ForgotPassword = graphql(`
+  mutation ForgotPassword($input: RegisterInput!) {
+    forgotPassword(input: $input) {
+      problems {
+        code
+        path
+        retryAfterSeconds
+      }
+    }
+  }
+`);
+
+export const ResetPassword = graphql(
+  `
+    mutation ResetPassword($input: ActivateInput!) {
+      resetPassword(input: $input) {
+        ...Granted
+      }
+    }
+  `,
+  [Granted],
+);

@@ -1,4 +1,4 @@
-import { codeRules, passwordRules } from '@insurance/domain/access-rules';
+import { codeRules, passwordRules, signInRules } from '@insurance/domain/access-rules';
 import { defineTexts } from '../../language/define-texts';
 
 const smsMinutes = codeRules.validSeconds.SMS / 60;
@@ -47,6 +47,27 @@ export const useAccessTexts = defineTexts('access', {
     newLetter: 'Send a code by post',
     requestCode: 'Request a new code',
     requestedAgain: 'A new code has been requested.',
+    unavailable: 'Sign-in unavailable',
+    unavailableBody: 'We cannot reach the server. Check your connection, or try again later.',
+    unavailableSignedIn: 'Sign-in unavailable. You can read what is saved on this device.',
+    lockOut_one: `After ${signInRules.tries} failed tries, signing in is locked for 1 more minute. A new password lifts the lock at once.`,
+    lockOut_other: `After ${signInRules.tries} failed tries, signing in is locked for {{count}} more minutes. A new password lifts the lock at once.`,
+    lockOutOver: 'You can sign in again now.',
+    forgot: 'Forgot password',
+    reset: 'Set a new password',
+    resetCode: 'Code',
+    savePassword: 'Save password',
+    changePassword: 'Change password',
+    currentPassword: 'Current password',
+    passwordChanged: 'Your password is changed, and your other devices are signed out.',
+    done: 'Done',
+    devices: 'Signed-in devices',
+    devicesBody: 'If you do not recognise one, sign it out and change your password.',
+    unnamedDevice: 'Unknown device',
+    thisDevice: 'This device',
+    deviceTimes: 'Signed in on {{since}}. Last used: {{used}}',
+    signOutDevice: 'Sign out {{name}}',
+    signOutEverywhere: 'Sign out everywhere',
   },
   de: {
     welcome: 'Ihre Versicherung, immer dabei',
@@ -90,5 +111,28 @@ export const useAccessTexts = defineTexts('access', {
     newLetter: 'Code per Post senden',
     requestCode: 'Neuen Code anfordern',
     requestedAgain: 'Ein neuer Code ist angefordert.',
+    unavailable: 'Anmeldung nicht verfügbar',
+    unavailableBody:
+      'Wir erreichen den Server nicht. Prüfen Sie Ihre Verbindung oder versuchen Sie es später.',
+    unavailableSignedIn:
+      'Anmeldung nicht verfügbar. Sie können lesen, was auf diesem Gerät gespeichert ist.',
+    lockOut_one: `Nach ${signInRules.tries} Fehlversuchen ist die Anmeldung noch 1 Minute gesperrt. Ein neues Passwort hebt die Sperre sofort auf.`,
+    lockOut_other: `Nach ${signInRules.tries} Fehlversuchen ist die Anmeldung noch {{count}} Minuten gesperrt. Ein neues Passwort hebt die Sperre sofort auf.`,
+    lockOutOver: 'Sie können sich jetzt wieder anmelden.',
+    forgot: 'Passwort vergessen',
+    reset: 'Neues Passwort festlegen',
+    resetCode: 'Code',
+    savePassword: 'Passwort speichern',
+    changePassword: 'Passwort ändern',
+    currentPassword: 'Bisheriges Passwort',
+    passwordChanged: 'Ihr Passwort ist geändert, und Ihre anderen Geräte sind abgemeldet.',
+    done: 'Fertig',
+    devices: 'Angemeldete Geräte',
+    devicesBody: 'Wenn Sie eines nicht kennen, melden Sie es ab und ändern Sie Ihr Passwort.',
+    unnamedDevice: 'Unbekanntes Gerät',
+    thisDevice: 'Dieses Gerät',
+    deviceTimes: 'Angemeldet am {{since}}. Zuletzt genutzt: {{used}}',
+    signOutDevice: '{{name}} abmelden',
+    signOutEverywhere: 'Überall abmelden',
   },
 });

@@ -11,6 +11,7 @@ import { Row, Stack } from '../../ui/Stack';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { OpenClaims } from '../claims';
+import { SignInUnavailable } from '../access';
 import { ContractRow } from '../contracts';
 import { DocumentsLink } from '../documents';
 import { AgencyCard } from './AgencyCard';
@@ -74,6 +75,7 @@ export function HomeScreen() {
           <ScreenTitle size="title" windowTitle={t('home')}>
             {sync.data ? t('greeting', { name: sync.data.name }) : t('home')}
           </ScreenTitle>
+          <SignInUnavailable />
         </Stack>
         <Loaded query={sync}>
           {(customer) => (

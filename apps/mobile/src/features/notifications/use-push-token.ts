@@ -5,6 +5,7 @@ import { graphql } from '../../api/graphql';
 import { useSync } from '../../api/sync';
 import { push } from '../../device/push';
 import type { PushToken } from '../../device/push/types';
+import { useSettings } from '../../settings/settings';
 import { useNotificationTexts } from './texts';
 
 const RegisterPushToken = graphql(`
@@ -17,24 +18,46 @@ const RegisterPushToken = graphql(`
   }
 `);
 
-/** Registers this device for pushes. What did not get through is tried again with each sync. */
+const UnregisterPushToken = graphql(`
+  mutation UnregisterPushToken {
+    unregisterPushToken {
+      problems {
+        code
+      }
+    }
+  }
+`);
+
+/** Tells the API where pushes go, if anywhere. What did not get through is tried again with each sync. */
 export function usePushToken() {
   const client = useClient();
   const { round } = useSync();
   const channelName = useNotificationTexts()('channel');
-  const registered = useRef<string>(null);
+  const isWanted = useSettings((settings) => settings.push);
+  /** The token that the API has; null if it has none, and undefined if that is not known. */
+  const told = useRef<string | null>(undefined);
+  const latest = useRef<Promise<unknown>>(Promise.resolve());
 
   useEffect(() => {
-    function register(input: PushToken) {
-      if (registered.current === input.token) return;
-      registered.current = input.token;
-      request(client, RegisterPushToken, { input }).catch(() => (registered.current = null));
+    function tell(input: PushToken | null) {
+      const token = input?.token ?? null;
+      if (told.current === token || useSettings.getState().push !== isWanted) return;
+      told.current = token;
+      // One after the other, or a quick off and on could arrive as on and off.
+      latest.current = latest.current
+        .then<unknown>(() =>
+          input
+            ? request(client, RegisterPushToken, { input })
+            : request(client, UnregisterPushToken, {}),
+        )
+        .catch(() => (told.current = undefined));
     }
-    if (registered.current === null) {
+    if (!isWanted) return tell(null);
+    if (!told.current) {
       void push.token(channelName).then((result) => {
-        if (result.status === 'ok') register(result.value);
+        if (result.status === 'ok') tell(result.value);
       });
     }
-    return push.onTokenChanged(register);
-  }, [client, channelName, round]);
+    return push.onTokenChanged(tell);
+  }, [client, channelName, round, isWanted]);
 }

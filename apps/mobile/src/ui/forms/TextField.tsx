@@ -17,6 +17,8 @@ const kinds = {
   code: { ...verbatim, autoComplete: 'one-time-code', autoCapitalize: 'characters' },
   iban: { ...verbatim, autoComplete: 'off', autoCapitalize: 'characters' },
   postcode: { ...verbatim, autoComplete: 'postal-code', keyboardType: 'numbers-and-punctuation' },
+  street: { autoCorrect: false, autoComplete: 'street-address' },
+  country: { ...verbatim, autoComplete: 'off', autoCapitalize: 'characters' },
   email: { ...verbatim, autoComplete: 'email', inputMode: 'email' },
   phone: { ...verbatim, autoComplete: 'tel', inputMode: 'tel' },
   password: { ...verbatim, autoComplete: 'current-password' },

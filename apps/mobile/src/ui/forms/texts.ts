@@ -52,6 +52,8 @@ export const useProblemTexts = defineTexts<FormText>('problems', {
     COUNTRY_INVALID: 'Enter the two letters of the country, such as DE or AT.',
     EMAIL_IS_OTHER_LOGIN:
       'Someone else already signs in with this address. Please keep using your customer number.',
+    NEEDS_CONNECTION: 'Your password can now be checked only online. Please connect and try again.',
+    SCAN_FAILED: 'Your fingerprint or face was not confirmed. Please try again.',
     UNCHANGED: 'This is what we have on file already.',
     RESEND_TOO_SOON: 'You can ask for another code in {{wait}}.',
     CREDENTIALS_WRONG: 'These details are not right. Please check them and try again.',
@@ -108,6 +110,10 @@ export const useProblemTexts = defineTexts<FormText>('problems', {
     COUNTRY_INVALID: 'Geben Sie die zwei Buchstaben des Landes ein, etwa DE oder AT.',
     EMAIL_IS_OTHER_LOGIN:
       'Mit dieser Adresse meldet sich schon jemand anderes an. Bitte nutzen Sie weiter Ihre Kundennummer.',
+    NEEDS_CONNECTION:
+      'Ihr Passwort lässt sich jetzt nur noch online prüfen. Bitte verbinden Sie sich und versuchen Sie es erneut.',
+    SCAN_FAILED:
+      'Fingerabdruck oder Gesicht wurden nicht bestätigt. Bitte versuchen Sie es erneut.',
     UNCHANGED: 'Das ist bei uns bereits so hinterlegt.',
     RESEND_TOO_SOON: 'Einen weiteren Code können Sie in {{wait}} anfordern.',
     CREDENTIALS_WRONG:

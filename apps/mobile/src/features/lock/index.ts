@@ -1,0 +1,1 @@
+export { LockToggle } from './LockToggle';

@@ -1,0 +1,1 @@
+export { PushToggle } from './PushToggle';

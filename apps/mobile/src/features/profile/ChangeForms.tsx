@@ -1,0 +1,133 @@
+import {
+  addressForm,
+  bankAccountForm,
+  emailForm,
+  phoneForm,
+} from '@insurance/domain/profile-forms';
+import type { ComponentProps } from 'react';
+import type { Control, Path } from 'react-hook-form';
+import { useClient } from 'urql';
+import { request } from '../../api/client';
+import { useInsurer } from '../../api/insurer';
+import type { Customer } from '../../api/sync';
+import { Submit } from '../../ui/forms/Submit';
+import { TextField } from '../../ui/forms/TextField';
+import type { ApiProblem } from '../../ui/forms/use-action';
+import { useForm } from '../../ui/forms/use-form';
+import { ChangeAddress, ChangeBankAccount, ChangeEmail, ChangePhone } from './operations';
+import type { Profile } from './queries';
+import { useProfileTexts } from './texts';
+
+export interface FormProps {
+  customer: Customer;
+  profile: Profile;
+  /** Takes a mutation's answer, shows the change as it then stands, and gives the problems. */
+  settle: (answer: {
+    outcome: { change: { state: string } | null; problems: ApiProblem[] };
+  }) => Promise<ApiProblem[]>;
+}
+
+/** The end of each form. */
+function Authorise<Values extends { password: string }, Output>(props: {
+  form: ComponentProps<typeof Submit>['form'] & { control: Control<Values, unknown, Output> };
+}) {
+  const t = useProfileTexts();
+  const { form } = props;
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name={'password' as Path<Values>}
+        kind="password"
+        label={t('password')}
+        hint={t('passwordHint')}
+        onSubmit={form.submit}
+      />
+      <Submit form={form} label={t('requestChange')} />
+    </>
+  );
+}
+
+export function AddressForm({ customer: { address }, settle }: FormProps) {
+  const t = useProfileTexts();
+  const client = useClient();
+  const onFile = {
+    street: address.street ?? '',
+    postcode: address.postcode ?? '',
+    city: address.city ?? '',
+    country: address.country,
+  };
+  const form = useForm(addressForm, { ...onFile, password: '' }, (input) =>
+    request(client, ChangeAddress, { input }).then(settle),
+  );
+  const { control } = form;
+  return (
+    <>
+      <TextField control={control} name="street" kind="street" label={t('street')} />
+      <TextField control={control} name="postcode" kind="postcode" label={t('postcode')} />
+      <TextField control={control} name="city" label={t('city')} />
+      <TextField
+        control={control}
+        name="country"
+        kind="country"
+        label={t('country')}
+        hint={t('countryHint')}
+      />
+      <Authorise form={form} />
+    </>
+  );
+}
+
+export function PhoneForm({ profile, settle }: FormProps) {
+  const t = useProfileTexts();
+  const client = useClient();
+  const schema = phoneForm(useInsurer()?.country ?? 'DE');
+  const phone = profile.typedAtRegistration.readablePhone ?? '';
+  const form = useForm(schema, { phone, password: '' }, (input) =>
+    request(client, ChangePhone, { input }).then(settle),
+  );
+  return (
+    <>
+      <TextField control={form.control} name="phone" kind="phone" label={t('newPhone')} />
+      <Authorise form={form} />
+    </>
+  );
+}
+
+export function EmailForm({ customer, profile, settle }: FormProps) {
+  const t = useProfileTexts();
+  const client = useClient();
+  const notYetLogin = profile.loginEmail ? null : customer.email;
+  const email = profile.typedAtRegistration.email ?? notYetLogin ?? '';
+  const form = useForm(emailForm, { email, password: '' }, (input) =>
+    request(client, ChangeEmail, { input }).then(settle),
+  );
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t('newEmail')}
+        hint={t('emailHint')}
+      />
+      <Authorise form={form} />
+    </>
+  );
+}
+
+export function BankAccountForm({ customer, profile, settle }: FormProps) {
+  const t = useProfileTexts();
+  const client = useClient();
+  const holder = profile.bankAccount?.holder ?? customer.name;
+  const form = useForm(bankAccountForm, { holder, iban: '', password: '' }, (input) =>
+    request(client, ChangeBankAccount, { input }).then(settle),
+  );
+  return (
+    <>
+      <TextField control={form.control} name="holder" label={t('holder')} />
+      <TextField control={form.control} name="iban" kind="iban" label="IBAN" />
+      <Authorise form={form} />
+    </>
+  );
+}

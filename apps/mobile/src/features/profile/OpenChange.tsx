@@ -1,0 +1,101 @@
+import { contactCodeForm } from '@insurance/domain/profile-forms';
+import { profileLines } from '@insurance/domain/profile-lines';
+import { useState } from 'react';
+import { useClient } from 'urql';
+import { request } from '../../api/client';
+import { useInsurer } from '../../api/insurer';
+import { useOnline } from '../../api/transport';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { FailureNotice } from '../../ui/forms/FailureNotice';
+import { Submit } from '../../ui/forms/Submit';
+import { TextField } from '../../ui/forms/TextField';
+import { useAction } from '../../ui/forms/use-action';
+import { useForm } from '../../ui/forms/use-form';
+import { Notice } from '../../ui/Notice';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import type { FormProps } from './ChangeForms';
+import { ConfirmContact, ResendContactCode } from './operations';
+import { WithdrawChange, type Change } from './queries';
+import { useProfileTexts } from './texts';
+
+type Props = Pick<FormProps, 'settle'> & { change: Change };
+
+function CodeForm({ change: { part, after }, settle }: Props) {
+  const t = useProfileTexts();
+  const client = useClient();
+  const { run, busy, failure } = useAction();
+  const [isResent, setResent] = useState(false);
+  const form = useForm(contactCodeForm, { code: '' }, ({ code }) =>
+    request(client, ConfirmContact, { input: { part, code } }).then(settle),
+  );
+
+  async function resend() {
+    setResent(false);
+    const problems = await request(client, ResendContactCode, { part }).then(settle);
+    setResent(problems.length === 0);
+    return problems;
+  }
+
+  return (
+    <>
+      <Notice tone="info" text={t('codeSent', { to: profileLines(after).join() })} />
+      <TextField
+        control={form.control}
+        name="code"
+        kind="code"
+        label={t('code')}
+        onSubmit={form.submit}
+      />
+      <Stack gap="m">
+        <Submit form={form} label={t('confirm')} />
+        <Button kind="secondary" label={t('resend')} busy={busy} onPress={() => run(resend)} />
+        <FailureNotice failure={failure} />
+        {isResent && <Notice tone="success" text={t('resent')} />}
+      </Stack>
+    </>
+  );
+}
+
+/** A change that waits for its code or for the agency. */
+export function OpenChange({ change, settle }: Props) {
+  const t = useProfileTexts();
+  const client = useClient();
+  const online = useOnline();
+  const home = useInsurer()?.country;
+  const { run, busy, failure } = useAction();
+
+  async function withdraw() {
+    const answer = await request(client, WithdrawChange, { part: change.part });
+    return settle({ outcome: { change: null, ...answer.withdrawProfileChange } });
+  }
+
+  return (
+    <>
+      {change.state === 'AWAITING_CODE' ? (
+        <CodeForm change={change} settle={settle} />
+      ) : (
+        <>
+          <Notice tone="success" text={t('pendingBody')} />
+          <Card>
+            <Stack gap="xs">
+              <Text size="small" colour="muted">
+                {t('requested')}
+              </Text>
+              <Text selectable>{profileLines(change.after, home).join('\n')}</Text>
+            </Stack>
+          </Card>
+        </>
+      )}
+      <FailureNotice failure={failure} />
+      <Button
+        kind="quiet"
+        label={t('withdraw')}
+        busy={busy}
+        disabled={!online}
+        onPress={() => run(withdraw)}
+      />
+    </>
+  );
+}

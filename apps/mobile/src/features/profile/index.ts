@@ -1,0 +1,1 @@
+export { StatementButtons } from './StatementLinks';
