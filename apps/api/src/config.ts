@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { helpSettings } from './features/insurer/help-settings.ts';
 import { statementSettings } from './features/profile/statements.ts';
 import { Mistake } from './mistake.ts';
+import { portalEnvironment } from './portal-settings.ts';
 
 extend([a11y]);
 
@@ -66,7 +67,11 @@ function validated<Output>(source: string, schema: z.ZodType<Output>, value: unk
 
 export function readEnvironment(variables: NodeJS.ProcessEnv) {
   const set = Object.entries(variables).filter(([, value]) => value !== '');
-  return validated('Environment', environmentSchema, Object.fromEntries(set));
+  const given = Object.fromEntries(set);
+  return {
+    ...validated('Environment', environmentSchema, given),
+    portal: given.PORTAL_LDAP_URL ? validated('Environment', portalEnvironment, given) : undefined,
+  };
 }
 
 export const insurerFrom = (settings: InsurerSettings): Insurer => insurerSchema.parse(settings);

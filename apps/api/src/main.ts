@@ -2,33 +2,50 @@ import { join } from 'node:path';
 import { Command } from 'commander';
 import { consoleCodeSender } from './adapters/console-code-sender.ts';
 import { diskFileStore } from './adapters/disk-file-store.ts';
-import { letterCodeSender } from './adapters/letter-code-sender.ts';
+import { ldapPortalUsers } from './adapters/ldap-portal-users.ts';
+import { alsoAsLetters, letterCodeSender } from './adapters/letter-code-sender.ts';
+import { listedPortalUsers } from './adapters/listed-portal-users.ts';
 import { storedPushSender } from './adapters/stored-push-sender.ts';
 import { addAdministratorCommand } from './cli/add-administrator.ts';
 import { demoCommand } from './cli/demo.ts';
 import { importCommand } from './cli/import.ts';
 import { openRuntime, type AdaptersIn, type Open } from './cli/open-runtime.ts';
+import { rotateKeysCommand } from './cli/rotate-keys.ts';
 import { serveCommand } from './cli/serve.ts';
+import { demoPortalUser } from './demo/portal.ts';
 import { Mistake } from './mistake.ts';
 
-const adaptersIn: AdaptersIn = (dataFolder) => (base) => {
-  const files = diskFileStore(join(dataFolder, 'files'));
-  if (base.isDemo) {
+const adaptersIn: AdaptersIn =
+  (dataFolder, { portal }) =>
+  (base) => {
+    const files = diskFileStore(join(dataFolder, 'files'));
+    if (base.isDemo) {
+      return {
+        files,
+        codeSender: alsoAsLetters(consoleCodeSender(console.log), letterCodeSender(base)),
+        portalUsers: listedPortalUsers([demoPortalUser]),
+        pushSender: storedPushSender(base.database),
+      };
+    }
     return {
       files,
-      codeSender: consoleCodeSender(console.log),
-      pushSender: storedPushSender(base.database),
+      codeSender: letterCodeSender(base),
+      portalUsers: portal && ldapPortalUsers(portal),
     };
-  }
-  return { files, codeSender: letterCodeSender(base, diskFileStore(join(dataFolder, 'letters'))) };
-};
+  };
 
 const open: Open = (options, kind) => openRuntime(adaptersIn, options, kind);
 
 const program = new Command('insurance-service').description(
   "An insurer's self-service app, its API and the agencies' back office.",
 );
-for (const command of [demoCommand, serveCommand, importCommand, addAdministratorCommand]) {
+for (const command of [
+  demoCommand,
+  serveCommand,
+  importCommand,
+  addAdministratorCommand,
+  rotateKeysCommand,
+]) {
   program.addCommand(command(open));
 }
 

@@ -51,3 +51,9 @@ export interface FileStore {
   /** Succeeds too if there is no such file. */
   remove(key: string): Promise<void>;
 }
+
+/** The insurer's customer portal, which has logins and passwords of its own. */
+export interface PortalUsers {
+  /** Null for a wrong login or password. Rejects if the store cannot say. */
+  customerNumberOf(login: string, password: string): Promise<string | null>;
+}

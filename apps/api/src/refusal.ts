@@ -23,3 +23,6 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
 
 /** The request needs a sign-in and has none that is valid. It is answered with HTTP 401. */
 export class NotSignedIn extends Error {}
+
+/** The server has more of this work than it can do. It is answered with HTTP 429. */
+export class Overloaded extends Error {}

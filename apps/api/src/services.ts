@@ -4,13 +4,15 @@ import type { Insurer } from './config.ts';
 import type { Database } from './db/database.ts';
 import type { Limits } from './db/limits.ts';
 import type { Keys } from './installation/keys.ts';
-import type { Clock, CodeSender, FileStore, PushSender } from './ports.ts';
+import type { Clock, CodeSender, FileStore, PortalUsers, PushSender } from './ports.ts';
 
 export interface Adapters {
   codeSender: CodeSender;
   /** Without one, the app learns of news at its next sync. */
   pushSender?: PushSender;
   files: FileStore;
+  /** Without one, only passwords that were set here count. */
+  portalUsers?: PortalUsers;
 }
 
 /** All that a use case may reach. */

@@ -2,9 +2,10 @@ import { once } from 'node:events';
 import { readdir, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
-import { graphqlClient, signInClerk, withToken } from '@insurance/test-support/clients';
+import { graphqlClient, withToken } from '@insurance/test-support/clients';
 import { copyOfDemoData } from '@insurance/test-support/demo';
 import { runProgram } from '@insurance/test-support/program';
+import { enrol } from '@insurance/test-support/staff';
 import { expect, onTestFinished, test } from 'vitest';
 import { activate, atOnce, newcomer, register, sendMessage } from './operations.ts';
 import { expectMistake, folderForTest, serverForTest } from './spawning.ts';
@@ -36,7 +37,7 @@ test('a second process is refused, kill -9 loses nothing, and add-administrator 
     sent.map(({ message }) => message.threadId).sort(),
   );
   const password = added.stdout.trim().split(' ').at(-1);
-  const office = await signInClerk(second.url, 'neu@lindenhof.example', password);
+  const office = await enrol(second.url, { email: 'neu@lindenhof.example', password });
   expect(await office('{ viewer { name role } }')).toEqual({
     viewer: { name: 'Kim Neu', role: 'ADMINISTRATOR' },
   });

@@ -1,9 +1,8 @@
 import { execFileSync } from 'node:child_process';
-import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { graphqlClient, withToken } from '@insurance/test-support/clients';
 import { runProgram } from '@insurance/test-support/program';
 import { describe, expect, inject, onTestFinished, test } from 'vitest';
+import { loadKeys, unseal } from '../src/installation/keys.ts';
 import { createOwnedDatabase, createTestDatabase, postgresUrl, runSql } from './databases.ts';
 import { activate, atOnce, newcomer, register, sendMessage } from './operations.ts';
 import { expectMistake, folderForTest, serverForTest } from './spawning.ts';
@@ -17,12 +16,13 @@ async function forTest(creation) {
 const refusalOf = async (command, variables) =>
   runProgram([command, '--port', '0', '--data', await folderForTest()], variables);
 
-async function textOfOnlyLetter(folder) {
-  const letters = async () =>
-    (await readdir(join(folder, 'letters'))).filter((name) => name.endsWith('.pdf'));
+/** Taken from the database, since this installation has no staff. */
+async function textOfOnlyLetter(folder, { DATABASE_URL }) {
+  const letters = () => runSql(DATABASE_URL, 'select id, content from letters');
   await expect.poll(letters, { timeout: 20_000 }).toHaveLength(1);
-  const [name] = await letters();
-  return execFileSync('pdftotext', [join(folder, 'letters', name), '-'], { encoding: 'utf8' });
+  const [{ id, content }] = await letters();
+  const input = unseal(await loadKeys(folder), `letter ${id}`, content);
+  return execFileSync('pdftotext', ['-', '-'], { input, encoding: 'utf8' });
 }
 
 describe.skipIf(!postgresUrl)('on a PostgreSQL server', () => {
@@ -40,7 +40,7 @@ describe.skipIf(!postgresUrl)('on a PostgreSQL server', () => {
     );
 
     await register(browser, { ...newcomer, channel: 'SMS' });
-    const letter = await textOfOnlyLetter(folder);
+    const letter = await textOfOnlyLetter(folder, variables);
     expect(letter).toContain('Şahin\nElbterrasse 12\n01067 Dresden');
     const [code] = /^\w{4} \w{4}$/m.exec(letter);
     const input = { customerNumber: '10000003', code, password: 'passwort-123' };

@@ -50,6 +50,7 @@ export const problemCodes = [
   'CREDENTIALS_WRONG',
   'SIGN_IN_LOCKED',
   'SIGN_IN_ENDED',
+  'PORTAL_UNAVAILABLE',
   'CHANGED_MEANWHILE',
   'NOT_ALLOWED',
 ] as const;

@@ -8,3 +8,8 @@ export type StaffRole = (typeof staffRoles)[number];
 
 /** Those who work a queue and so see customers. An administrator sees none. */
 export const caseworkers = ['CLERK', ...desks] as const;
+
+export const secondFactorRules = { digits: 6, tries: 5, lockSeconds: 15 * 60 } as const;
+
+export const staffListed = 100;
+export const lettersPerBatch = 50;

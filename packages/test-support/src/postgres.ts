@@ -17,7 +17,7 @@ function unprivilegedUser() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-async function freePort() {
+export async function freePort() {
   await using probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   return (probe.address() as AddressInfo).port;

@@ -1,13 +1,13 @@
 import { dayAt } from '@insurance/domain/calendar';
 import { formats } from '@insurance/domain/formats';
+import { queueLetter } from '../features/letters/index.ts';
 import { renderLetter } from '../pdf/letter.ts';
-import type { CodeSender, FileStore } from '../ports.ts';
+import type { CodeSender } from '../ports.ts';
 import { today, type Services } from '../services.ts';
 
-/** Writes each code as a letter into the folder that the post room prints from. */
+/** Writes each code as a letter into the central print queue. */
 export function letterCodeSender(
-  services: Pick<Services, 'insurer' | 'clock'>,
-  printFolder: FileStore,
+  services: Pick<Services, 'insurer' | 'clock' | 'database' | 'keys'>,
 ): CodeSender {
   const { insurer } = services;
   return {
@@ -27,7 +27,7 @@ export function letterCodeSender(
           { paragraph: text.en },
         ],
       });
-      await printFolder.put(`${id}.pdf`, pdf);
+      await queueLetter(services, { id, customerId: notice.customerId, purpose: 'NOTICE', pdf });
     },
     async send(delivery) {
       if (delivery.channel !== 'POST') throw new Error('No SMS gateway is set');
@@ -62,7 +62,21 @@ export function letterCodeSender(
           },
         ],
       });
-      await printFolder.put(`${id}.pdf`, pdf);
+      const purpose = delivery.purpose === 'RESET' ? 'RESET' : 'ACTIVATION';
+      await queueLetter(services, { id, customerId: delivery.customerId, purpose, pdf });
     },
   };
 }
+
+/** For the demo, where what goes by post is both shown at once and waits to be printed. */
+export const alsoAsLetters = (sender: CodeSender, letters: CodeSender): CodeSender => ({
+  ...sender,
+  async send(delivery) {
+    if (delivery.channel === 'POST') await letters.send(delivery);
+    await sender.send(delivery);
+  },
+  async notify(notice) {
+    if (notice.channel === 'POST') await letters.notify(notice);
+    await sender.notify(notice);
+  },
+});

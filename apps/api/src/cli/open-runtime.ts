@@ -9,7 +9,10 @@ import { createLog } from '../log.ts';
 import { startRuntime, type AdapterFactory } from '../runtime.ts';
 import type { DataOptions } from './options.ts';
 
-export type AdaptersIn = (dataFolder: string) => AdapterFactory;
+export type AdaptersIn = (
+  dataFolder: string,
+  environment: ReturnType<typeof readEnvironment>,
+) => AdapterFactory;
 
 /** Opens what a command works on. `kind` is given by commands that accept only one kind of data. */
 export async function openRuntime(
@@ -34,7 +37,7 @@ export async function openRuntime(
     insurer: configured ?? insurerFrom(isDemo ? demoInsurer : {}),
     clock: () => new Date(),
     log: createLog(environment.LOG_LEVEL ?? (isDemo ? 'warn' : 'info')),
-    adapters: adaptersIn(folder),
+    adapters: adaptersIn(folder, environment),
   });
   try {
     if (isDemo) await seedDemo(runtime.services);

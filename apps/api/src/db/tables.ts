@@ -20,6 +20,7 @@ import type { LegalTables } from '../features/legal/tables.ts';
 import type { ClaimTables } from '../features/claims/tables.ts';
 import type { ProfileTables } from '../features/profile/tables.ts';
 import type { AuditTables } from '../features/audit/tables.ts';
+import type { LetterTables } from '../features/letters/tables.ts';
 import type { ServiceCardTables } from '../features/service-card/tables.ts';
 
 /** Written as JSON text, because the driver would turn an array into a PostgreSQL array. */
@@ -38,6 +39,7 @@ export interface Tables
     ClaimTables,
     AccessTables,
     ProfileTables,
+    LetterTables,
     AuditTables {
   installation: {
     kind: 'demo' | 'live';

@@ -3,7 +3,7 @@ import { GraphQLError, type ExecutionResult, type GraphQLSchema } from 'graphql'
 import { createHandler, type Response } from 'graphql-http';
 import type { Actor } from '../db/actors.ts';
 import { Exchange } from '../http/exchange.ts';
-import { NotSignedIn } from '../refusal.ts';
+import { NotSignedIn, Overloaded } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { Context } from './context.ts';
 import { operationsOf, type Operation } from './operations.ts';
@@ -25,6 +25,9 @@ const failure = (status: number, code: string, message: string, headers = {}): R
 
 const notSignedIn = failure(401, 'UNAUTHENTICATED', 'Sign in first.', {
   'www-authenticate': 'Bearer',
+});
+const overloaded = failure(429, 'TOO_MANY_REQUESTS', 'The server is busy. Try again.', {
+  'retry-after': '2',
 });
 const serverFault = failure(500, 'INTERNAL', 'The request failed. Try again.');
 
@@ -83,8 +86,12 @@ export function serveGraphQL<Caller extends Actor>(
       try {
         response = await handle({ method, url, headers, body: body as string, raw, context: null });
       } catch (err) {
-        if (!(err instanceof NotSignedIn)) request.log.error({ err }, 'request failed');
-        response = err instanceof NotSignedIn ? notSignedIn : serverFault;
+        if (err instanceof NotSignedIn) response = notSignedIn;
+        else if (err instanceof Overloaded) response = overloaded;
+        else {
+          request.log.error({ err }, 'request failed');
+          response = serverFault;
+        }
       }
       const [text, init] = response;
       return reply

@@ -1,13 +1,16 @@
 import '../features/access/staff-schema.ts';
 import '../features/assistance/staff-schema.ts';
 import '../features/claims/staff-schema.ts';
+import '../features/audit/staff-schema.ts';
 import '../features/contracts/staff-schema.ts';
 import '../features/documents/staff-schema.ts';
 import '../features/files/staff-schema.ts';
 import '../features/inbox/staff-schema.ts';
 import '../features/insurer/staff-schema.ts';
 import '../features/legal/staff-schema.ts';
+import '../features/letters/staff-schema.ts';
 import '../features/profile/staff-schema.ts';
+import '../features/staff/administration-schema.ts';
 import '../features/staff/staff-schema.ts';
 import '../features/work-queue/staff-schema.ts';
 import type { Staff } from '../db/actors.ts';

@@ -71,7 +71,7 @@ export function Frame({
       </header>
       <RoleContext value={viewer.role}>
         {open ? (
-          open.render({ viewer, id: open.path.exec(location)?.groups?.id })
+          open.render({ insurer, viewer, id: open.path.exec(location)?.groups?.id })
         ) : (
           <Redirect to={pages[0]?.href ?? '/'} replace />
         )}

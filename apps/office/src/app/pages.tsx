@@ -1,6 +1,10 @@
 import { caseworkers, type StaffRole } from '@insurance/domain/staff-rules';
 import type { ReactNode } from 'react';
+import { AgenciesPage, StaffPage } from '../features/administration/index.ts';
+import { AuditPage } from '../features/audit/index.ts';
 import { CustomerPage, SearchPage } from '../features/customers/index.ts';
+import type { Insurer } from '../features/insurer/index.ts';
+import { PrintQueuePage } from '../features/letters/index.ts';
 import type { Viewer } from '../features/staff/index.ts';
 import { WorkPage } from '../features/work-queue/index.ts';
 import type { useTexts } from './texts.ts';
@@ -12,8 +16,19 @@ interface OfficePage {
   /** All its addresses. A group named `id` is handed to `render`. */
   path: RegExp;
   roles: readonly StaffRole[];
-  render: (route: { viewer: Viewer; id?: string }) => ReactNode;
+  render: (route: { insurer: Insurer; viewer: Viewer; id?: string }) => ReactNode;
 }
+
+const forAdministrators = (
+  label: OfficePage['label'],
+  render: OfficePage['render'],
+): OfficePage => ({
+  label,
+  href: `/${label}`,
+  path: new RegExp(`^/${label}$`),
+  roles: ['ADMINISTRATOR'],
+  render,
+});
 
 const pages: OfficePage[] = [
   {
@@ -30,6 +45,10 @@ const pages: OfficePage[] = [
     roles: caseworkers,
     render: ({ id }) => (id ? <CustomerPage key={id} id={id} /> : <SearchPage />),
   },
+  forAdministrators('staff', ({ viewer }) => <StaffPage viewerId={viewer.id} />),
+  forAdministrators('agencies', ({ insurer }) => <AgenciesPage country={insurer.country} />),
+  forAdministrators('letters', () => <PrintQueuePage />),
+  forAdministrators('audit', () => <AuditPage />),
 ];
 
 /** In the menu's order. The first is the role's start page. */

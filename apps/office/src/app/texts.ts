@@ -2,7 +2,23 @@ import { defineTexts } from '../ui/i18n.ts';
 
 export const useTexts = defineTexts('app', {
   en: {
- product: 'Back office', menu: 'Pages', queue: 'Work', customers: 'Customers' },
+    product: 'Back office',
+    menu: 'Pages',
+    queue: 'Work',
+    customers: 'Customers',
+    staff: 'Staff',
+    agencies: 'Agencies',
+    letters: 'Print queue',
+    audit: 'Audit log',
+  },
   de: {
- product: 'Backoffice', menu: 'Seiten', queue: 'Vorgänge', customers: 'Kunden' },
+    product: 'Backoffice',
+    menu: 'Seiten',
+    queue: 'Vorgänge',
+    customers: 'Kunden',
+    staff: 'Personal',
+    agencies: 'Agenturen',
+    letters: 'Druckliste',
+    audit: 'Protokoll',
+  },
 });

@@ -37,10 +37,17 @@ interface TableProps<Row> {
   label: string;
   rows: Row[];
   columns: [heading: string, cell: (row: Row) => ReactNode][];
+  /** A button at the row's end. */
+  action?: (row: Row) => ReactNode;
 }
 
 /** In a narrow window each row becomes a block, with the headings beside the values. */
-export function Table<Row extends { id: string }>({ label, rows, columns }: TableProps<Row>) {
+export function Table<Row extends { id: string }>({
+  label,
+  rows,
+  columns,
+  action,
+}: TableProps<Row>) {
   return (
     <table className={styles.table} aria-label={label}>
       <thead>
@@ -48,6 +55,7 @@ export function Table<Row extends { id: string }>({ label, rows, columns }: Tabl
           {columns.map(([heading]) => (
             <th key={heading}>{heading}</th>
           ))}
+          {action && <td />}
         </tr>
       </thead>
       <tbody>
@@ -58,6 +66,7 @@ export function Table<Row extends { id: string }>({ label, rows, columns }: Tabl
                 {cell(row)}
               </td>
             ))}
+            {action && <td className={styles.action}>{action(row)}</td>}
           </tr>
         ))}
       </tbody>

@@ -83,6 +83,7 @@ svg {
   margin-bottom: 0.25rem;
   font-weight: var(--strong);
 }
+.mantine-InputWrapper-description,
 .mantine-InputWrapper-error {
   font-size: 0.875rem;
 }

@@ -64,7 +64,7 @@
       padding-right: 0;
     }
   }
-  & td {
+  & tbody td {
     height: var(--target);
   }
   & tbody tr {
@@ -80,7 +80,7 @@
       display: none;
     }
     &,
-    & :is(tbody, tr, td) {
+    & :is(tbody, tr, tbody td) {
       display: block;
       height: auto;
     }
@@ -97,12 +97,17 @@
     & td:empty {
       display: none;
     }
-    & td::before {
+    & td[data-heading]::before {
       content: attr(data-heading);
       display: block;
       color: var(--muted);
       font-size: 0.75rem;
     }
+  }
+}
+.action {
+  @media (width >= 52rem) {
+    text-align: right;
   }
 }
 .aside {

@@ -3,5 +3,5 @@ export { checkContactCode } from './check-code.ts';
 export { countCodeRequest } from './code-limits.ts';
 export { confirmPassword } from './own-password.ts';
 export { orderCode, sendCode } from './codes.ts';
-export { asGuessFrom, checkPassword, hashPassword } from './passwords.ts';
+export { asGuessFrom, checkPassword, hashPassword, liftLock } from './passwords.ts';
 export { confirmSignIn, identifyCustomer } from './tokens.ts';

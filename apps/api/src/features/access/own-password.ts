@@ -2,6 +2,7 @@ import { changePasswordForm } from '@insurance/domain/access-forms';
 import type { SignedInCustomer } from '../../db/actors.ts';
 import { NotSignedIn, parseInput, Refusal, refusal } from '../../refusal.ts';
 import type { Services } from '../../services.ts';
+import { portalCheck } from '../portal/index.ts';
 import { voidPasswordCodes } from './accounts.ts';
 import { checkPassword, hashPassword, liftLock } from './passwords.ts';
 
@@ -37,6 +38,7 @@ export async function confirmPassword(
     lockKey: confirmationLock(number),
     password,
     account: passwordHash === null ? undefined : { passwordHash },
+    portal: passwordHash === null ? portalCheck(services, number, password) : undefined,
   }).catch(asConfirmation);
   return number;
 }

@@ -1,57 +1,87 @@
-import { randomUUID } from 'node:crypto';
-import { hash, verify } from '@node-rs/argon2';
 import { signInRules } from '@insurance/domain/access-rules';
 import type { Limit } from '../../db/limits.ts';
 import { refusal } from '../../refusal.ts';
 import type { Services } from '../../services.ts';
+import { admitted, matchesPassword } from './hasher.ts';
 
-/** Argon2id with the library's defaults, which are OWASP's: 19 MiB, two passes. */
-export const hashPassword = (password: string) => hash(password);
+export { hashPassword } from './hasher.ts';
 
 const passwordTries: Limit = {
   name: 'password',
   count: signInRules.tries,
   seconds: signInRules.lockSeconds,
 };
+/** Tries during an outage lock nobody out, yet must not be free guesses at a password kept here. */
+const triesInOutage: Limit = { ...passwordTries, name: 'password-in-outage' };
 const failuresPerAddress: Limit = { name: 'failures', count: 100, seconds: 15 * 60 };
 
-let nobodysHash: Promise<string> | undefined;
-
 /** Runs a guess at a secret. Only failures count towards the limit of the caller's address. */
-export async function asGuessFrom<Result>(
+export function asGuessFrom<Result>(
   { limits }: Services,
   address: string,
   guess: () => Promise<Result>,
 ) {
-  const { allowed, retryAfterSeconds } = await limits.take(failuresPerAddress, address);
-  if (!allowed) throw refusal('TOO_MANY_REQUESTS', undefined, retryAfterSeconds);
-  const result = await guess();
-  await limits.giveBack(failuresPerAddress, address);
-  return result;
+  return admitted(async () => {
+    const { allowed, retryAfterSeconds } = await limits.take(failuresPerAddress, address);
+    if (!allowed) throw refusal('TOO_MANY_REQUESTS', undefined, retryAfterSeconds);
+    const result = await guess();
+    await limits.giveBack(failuresPerAddress, address);
+    return result;
+  });
+}
+
+interface Attempt<Account, PortalAccount> {
+  lockKey: string;
+  password: string;
+  account: Account | undefined;
+  /** Asked whenever the password is not this account's, so that all failures look alike. */
+  portal?: () => Promise<PortalAccount | undefined>;
+}
+
+async function judge<Account extends { passwordHash: string }, PortalAccount>(
+  { limits, log }: Services,
+  { lockKey, password, account, portal }: Attempt<Account, PortalAccount>,
+) {
+  const own = (await matchesPassword(account?.passwordHash, password)) ? account : undefined;
+  if (!portal) return own;
+
+  const { allowed } = await limits.take(triesInOutage, lockKey);
+  const found =
+    (allowed && own) ||
+    (await portal().catch(async (err: unknown) => {
+      log.warn({ err }, 'portal user store unavailable');
+      await limits.giveBack(passwordTries, lockKey);
+      throw refusal('PORTAL_UNAVAILABLE');
+    }));
+  await limits.giveBack(triesInOutage, lockKey);
+  return own ?? found;
 }
 
 /**
  * Gives the account back if the password is right. A login without an account takes as long,
  * answers the same and is locked in the same way.
  */
-export async function checkPassword<Account extends { passwordHash: string }>(
-  { limits }: Services,
-  attempt: { lockKey: string; password: string; account: Account | undefined },
-): Promise<Account> {
-  const { lockKey, password, account } = attempt;
+export async function checkPassword<
+  Account extends { passwordHash: string },
+  PortalAccount = never,
+>(services: Services, attempt: Attempt<Account, PortalAccount>): Promise<Account | PortalAccount> {
+  const { limits } = services;
+  const { lockKey } = attempt;
   // Counted before the slow check, so that parallel guesses cannot slip past the limit.
   const { allowed, left, retryAfterSeconds } = await limits.take(passwordTries, lockKey);
   if (!allowed) throw refusal('SIGN_IN_LOCKED', undefined, retryAfterSeconds);
 
-  const expected = account?.passwordHash ?? (await (nobodysHash ??= hashPassword(randomUUID())));
-  if ((await verify(expected, password)) && account) {
+  const found = await judge(services, attempt);
+  if (found) {
     await limits.reset(passwordTries, lockKey);
-    return account;
+    return found;
   }
   if (left > 0) throw refusal('CREDENTIALS_WRONG');
   await limits.block(passwordTries, lockKey);
   throw refusal('SIGN_IN_LOCKED', undefined, passwordTries.seconds);
 }
 
-export const liftLock = ({ limits }: Services, lockKey: string) =>
-  limits.reset(passwordTries, lockKey);
+export async function liftLock({ limits }: Services, lockKey: string) {
+  await limits.reset(passwordTries, lockKey);
+  await limits.reset(triesInOutage, lockKey);
+}

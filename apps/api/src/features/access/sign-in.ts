@@ -1,14 +1,16 @@
 import { signInForm } from '@insurance/domain/access-forms';
 import { parseInput, refusal } from '../../refusal.ts';
 import type { Services } from '../../services.ts';
+import { portalCheck } from '../portal/index.ts';
+import { openAccountWithoutPassword } from './accounts.ts';
 import { asGuessFrom, checkPassword } from './passwords.ts';
 import { startSignIn, type Client } from './sign-ins.ts';
 
-export async function signIn(services: Services, input: unknown, client: Client) {
+export async function signIn(services: Services, input: { password: string }, client: Client) {
   const form = parseInput(signInForm, input);
   const { database } = services;
 
-  const { customerId } = await asGuessFrom(services, client.address, async () => {
+  const found = await asGuessFrom(services, client.address, async () => {
     const account = await database.transaction({ role: 'access' }, ({ db }) =>
       db
         .selectFrom('accounts')
@@ -20,11 +22,14 @@ export async function signIn(services: Services, input: unknown, client: Client)
         .executeTakeFirst(),
     );
     const lockKey = `customer ${account?.number ?? form.login}`;
-    return checkPassword(services, { lockKey, password: form.password, account });
+    // The portal stored the password as it was typed, not in our normal form.
+    const portal = portalCheck(services, form.login, input.password);
+    return checkPassword(services, { lockKey, password: form.password, account, portal });
   });
-  return database.transaction({ role: 'access' }, (tx) =>
-    startSignIn(tx, customerId, client, form),
-  );
+  return database.transaction({ role: 'access' }, async (tx) => {
+    if (!('passwordHash' in found)) await openAccountWithoutPassword(tx, found.customerId);
+    return startSignIn(tx, found.customerId, client, form);
+  });
 }
 
 /** The demo's invented, activated customers. There are none under `serve`. */

@@ -1,75 +1,85 @@
-import { hash, randomBytes } from 'node:crypto';
 import { staffSignInForm } from '@insurance/domain/access-forms';
-import { signInRules } from '@insurance/domain/access-rules';
-import { staffActor, type Staff } from '../../db/actors.ts';
-import { Reader } from '../../db/reader.ts';
-import { defineRead, type Slots } from '../../db/reads.ts';
+import { secondStepForm } from '@insurance/domain/staff-forms';
 import type { Exchange } from '../../http/exchange.ts';
-import { parseInput } from '../../refusal.ts';
-import { secondsAfter, type Services } from '../../services.ts';
-import { asGuessFrom, checkPassword } from '../access/index.ts';
+import { parseInput, refusal } from '../../refusal.ts';
+import type { Services } from '../../services.ts';
+import { asGuessFrom, checkPassword, hashPassword } from '../access/index.ts';
+import { recordAudit } from '../audit/index.ts';
+import { beginEnrolment, checkCode, codeTries, type Enrolment } from './second-factor.ts';
+import { staffCookie, startStaffSignIn } from './sign-ins.ts';
 
-const staffCookie = { name: 'staff', path: '/office/graphql' };
-const hashToken = (token: string) => hash('sha256', token, 'base64url');
-
-export async function signInClerk(services: Services, http: Exchange, input: unknown) {
-  const { email, password } = parseInput(staffSignInForm, input);
-  const { database } = services;
-
-  const clerk = await asGuessFrom(services, http.address, async () => {
-    const account = await database.transaction({ role: 'access' }, ({ db }) =>
-      db
-        .selectFrom('staff')
-        .select(['id', 'password_hash as passwordHash'])
-        .where('email', '=', email)
-        .executeTakeFirst(),
-    );
-    return checkPassword(services, { lockKey: `staff ${email}`, password, account });
-  });
-
-  const token = randomBytes(32).toString('base64url');
-  await database.transaction({ role: 'access' }, async ({ db, now }) => {
-    await db
-      .deleteFrom('staff_sign_ins')
-      .where('staff_id', '=', clerk.id)
-      .where('expires_at', '<=', now)
-      .execute();
-    await db
-      .insertInto('staff_sign_ins')
-      .values({
-        token_hash: hashToken(token),
-        staff_id: clerk.id,
-        expires_at: secondsAfter(now, signInRules.staffSeconds),
-      })
-      .execute();
-  });
-  http.setCookie(staffCookie, token);
+/** What has to come with the password, in a second request. A code always does. */
+export interface SecondStep {
+  enrolment: Enrolment | null;
+  needsNewPassword: boolean;
 }
 
-export async function signOutClerk({ database }: Services, http: Exchange) {
-  const token = http.cookie(staffCookie);
-  if (!token) return;
-  await database.transaction({ role: 'access' }, ({ db }) =>
-    db.deleteFrom('staff_sign_ins').where('token_hash', '=', hashToken(token)).execute(),
+export const lockKeyOf = (email: string) => `staff ${email}`;
+
+const findStaff = ({ database }: Services, email: string) =>
+  database.transaction({ role: 'access' }, ({ db }) =>
+    db
+      .selectFrom('staff')
+      .select(['id', 'email', 'invented', 'password_hash as passwordHash'])
+      .select(['password_is_temporary as needsNewPassword'])
+      .select(['totp_secret as totpSecret', 'totp_last_step as totpLastStep'])
+      .where('email', '=', email)
+      .where('disabled', '=', false)
+      .executeTakeFirst(),
   );
-  http.clearCookie(staffCookie);
+
+type Account = NonNullable<Awaited<ReturnType<typeof findStaff>>>;
+
+async function passSecondStep(services: Services, staff: Account, input: unknown) {
+  const { id: staffId, needsNewPassword } = staff;
+  const { code, newPassword } = parseInput(secondStepForm(staff), input);
+  const spent = await checkCode(services, staff, code);
+  const passwordHash = newPassword ? await hashPassword(newPassword) : staff.passwordHash;
+
+  const token = await services.database.transaction({ role: 'access' }, async (tx) => {
+    // Finds no row if the same code arrived twice, or an administrator came in between.
+    const { numUpdatedRows } = await tx.db
+      .updateTable('staff')
+      .set({ ...spent, password_hash: passwordHash, password_is_temporary: false })
+      .where('id', '=', staffId)
+      .where('totp_secret', '=', staff.totpSecret)
+      .where('password_hash', '=', staff.passwordHash)
+      .where('disabled', '=', false)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows === 0n) throw refusal('CODE_WRONG', 'code');
+
+    if (needsNewPassword) await recordAudit(tx, { action: 'STAFF_PASSWORD_SET', staffId });
+    if (staff.totpLastStep === null) {
+      await recordAudit(tx, { action: 'SECOND_FACTOR_ENROLLED', staffId });
+    }
+    return startStaffSignIn(tx, staffId);
+  });
+  await services.limits.reset(codeTries, staffId);
+  return token;
 }
 
-const clerkByToken = defineRead((db, { tokenHash, now }: Slots<{ tokenHash: string; now: Date }>) =>
-  db
-    .selectFrom('staff_sign_ins')
-    .innerJoin('staff', 'staff.id', 'staff_id')
-    .select(['staff.id as staffId', 'role as staffRole', 'name', 'agency_id as agencyId'])
-    .where('token_hash', '=', tokenHash)
-    .where('expires_at', '>', now),
-);
-
-export async function identifyStaff(services: Services, http: Exchange): Promise<Staff | null> {
-  const token = http.cookie(staffCookie);
-  if (!token) return null;
-  const clerk = await new Reader(services.database, { role: 'access' }).first(clerkByToken, {
-    tokenHash: hashToken(token),
-    now: services.clock(),
+/** Sets the cookie, or gives what is still needed. There is no half sign-in. */
+export async function signInStaff(
+  services: Services,
+  http: Exchange,
+  input: { code?: string | null },
+): Promise<SecondStep | undefined> {
+  const { email, password } = parseInput(staffSignInForm, input);
+  const staff = await asGuessFrom(services, http.address, async () => {
+    const account = await findStaff(services, email);
+    return checkPassword(services, { lockKey: lockKeyOf(email), password, account });
   });
-  return clerk && staffActor(clerk);
+
+  const exempt = services.isDemo && staff.invented;
+  if (!exempt && typeof input.code !== 'string') {
+    const enrolment = staff.totpLastStep === null ? await beginEnrolment(services, staff) : null;
+    return { enrolment, needsNewPassword: staff.needsNewPassword };
+  }
+  const token = exempt
+    ? await services.database.transaction({ role: 'access' }, (tx) =>
+        startStaffSignIn(tx, staff.id),
+      )
+    : await passSecondStep(services, staff, input);
+  http.setCookie(staffCookie, token);
+  return undefined;
 }

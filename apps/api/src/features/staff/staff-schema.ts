@@ -1,13 +1,12 @@
 import { staffRoles } from '@insurance/domain/staff-rules';
 import type { Staff } from '../../db/actors.ts';
-import { defineRead, type Slots } from '../../db/reads.ts';
 import { outcome, publicField } from '../../graphql/builder.ts';
 import { builder, forRoles } from '../../graphql/staff-builder.ts';
-import { signInClerk, signOutClerk } from './sign-in.ts';
-
-const agencyName = defineRead((db, { agencyId }: Slots<{ agencyId: string }>) =>
-  db.selectFrom('agencies').select('name').where('id', '=', agencyId),
-);
+import { outcomeType } from '../../graphql/wrappers.ts';
+import { agencyName } from './queries.ts';
+import type { Enrolment } from './second-factor.ts';
+import { signInStaff, type SecondStep } from './sign-in.ts';
+import { signOutStaff } from './sign-ins.ts';
 
 export const Role = builder.enumType('StaffRole', { values: staffRoles });
 
@@ -24,26 +23,50 @@ const Viewer = builder.objectRef<Staff>('Viewer').implement({
   }),
 });
 
+const EnrolmentType = builder.objectRef<Enrolment>('Enrolment').implement({
+  description: 'For an authenticator app. It replaces the one from any earlier answer.',
+  fields: (t) => ({ secret: t.exposeString('secret'), uri: t.exposeString('uri') }),
+});
+
+const SecondStepType = builder.objectRef<SecondStep>('SecondStep').implement({
+  description: 'The password was right. Send it again with `code`.',
+  fields: (t) => ({
+    enrolment: t.expose('enrolment', { type: EnrolmentType, nullable: true }),
+    needsNewPassword: t.exposeBoolean('needsNewPassword'),
+  }),
+});
+const SecondStepOutcome = outcomeType(builder, 'secondStep', SecondStepType);
+
 const SignInInput = builder.inputType('SignInInput', {
-  fields: (t) => ({ email: t.string({ required: true }), password: t.string({ required: true }) }),
+  fields: (t) => ({
+    email: t.string({ required: true }),
+    password: t.string({ required: true }),
+    code: t.string(),
+    newPassword: t.string(),
+  }),
 });
 
 builder.queryField('viewer', (t) =>
-  t.field({ type: Viewer, extensions: forRoles(...staffRoles), resolve: (_root, _args, { caller }) => caller }),
+  t.field({
+    type: Viewer,
+    extensions: forRoles(...staffRoles),
+    resolve: (_root, _args, { caller }) => caller,
+  }),
 );
 
 builder.mutationFields((t) => ({
   signIn: t.field({
-    type: 'Outcome',
-    description: 'Sets the cookie that all other fields need.',
+    type: SecondStepOutcome,
+    description:
+      'Sets the cookie that all other fields need, unless it answers with a second step.',
     extensions: publicField,
     args: { input: t.arg({ type: SignInInput, required: true }) },
     resolve: (_root, { input }, { services, http }) =>
-      outcome(() => signInClerk(services, http, input)),
+      outcome(() => signInStaff(services, http, input)),
   }),
   signOut: t.field({
     type: 'Outcome',
     extensions: publicField,
-    resolve: (_root, _args, { services, http }) => outcome(() => signOutClerk(services, http)),
+    resolve: (_root, _args, { services, http }) => outcome(() => signOutStaff(services, http)),
   }),
 }));

@@ -7,6 +7,7 @@ import { useLive } from '../../api/use-live.ts';
 import { Card, Page } from '../../ui/Page.tsx';
 import { Blank, Missing } from '../../ui/states.tsx';
 import { CustomerDocuments } from '../documents/index.ts';
+import { OrderLetter } from '../letters/index.ts';
 import { CustomerFile } from '../profile/index.ts';
 import { CustomerItems } from '../work-queue/index.ts';
 import styles from './customers.module.css';
@@ -40,6 +41,7 @@ export function CustomerPage({ id }: { id: string }) {
             </Card>
             <ForClerks>
               <CustomerDocuments customerId={id} />
+              <OrderLetter customerId={id} />
             </ForClerks>
           </div>
         </div>

@@ -1,12 +1,11 @@
-import { TextInput } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
-import { Search, SearchX } from 'lucide-react';
+import { SearchX } from 'lucide-react';
 import { useCallback, useState } from 'react';
 import { Link } from 'wouter';
 import { read } from '../../api/client.ts';
 import { graphql } from '../../api/graphql.ts';
 import { useLive } from '../../api/use-live.ts';
 import { Card, Page, Table } from '../../ui/Page.tsx';
+import { SearchField } from '../../ui/SearchField.tsx';
 import { Blank, Missing, Stale } from '../../ui/states.tsx';
 import { useTexts } from './texts.ts';
 
@@ -22,22 +21,13 @@ const searchQuery = graphql(`
 
 export function SearchPage() {
   const t = useTexts();
-  const [typed, setTyped] = useState('');
-  const [search] = useDebouncedValue(typed, 200);
+  const [search, setSearch] = useState('');
   const live = useLive(useCallback(() => read(searchQuery, { search }), [search]));
   const found = live.data?.customers;
 
   return (
     <Page title={t('customers')} intro={t('intro')}>
-      <TextInput
-        type="search"
-        label={t('search')}
-        leftSection={<Search size={18} />}
-        autoFocus
-        maw="28rem"
-        value={typed}
-        onChange={({ target }) => setTyped(target.value)}
-      />
+      <SearchField label={t('search')} autoFocus onSearch={setSearch} />
       <Stale live={live} />
       <Card>
         {!found && <Missing live={live} />}

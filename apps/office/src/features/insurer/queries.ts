@@ -7,6 +7,7 @@ const insurerQuery = graphql(`
     insurer {
       name
       isDemo
+      country
       brand {
         light
         dark

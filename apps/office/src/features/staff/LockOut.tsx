@@ -2,6 +2,8 @@ import { Notice } from '../../ui/marks.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { useTexts } from './texts.ts';
 
+export const inSeconds = (seconds: number) => Date.now() + seconds * 1000;
+
 export function LockOut({ until }: { until: number }) {
   const t = useTexts();
   const seconds = Math.ceil((until - useNow(1000)) / 1000);

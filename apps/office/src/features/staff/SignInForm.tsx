@@ -4,8 +4,9 @@ import { Button, PasswordInput, TextInput } from '@mantine/core';
 import { useRef, useState } from 'react';
 import { write, type Failure } from '../../api/client.ts';
 import { Notice } from '../../ui/marks.tsx';
-import { LockOut } from './LockOut.tsx';
-import { signInMutation } from './queries.ts';
+import { inSeconds, LockOut } from './LockOut.tsx';
+import { signInMutation, type SecondStep } from './queries.ts';
+import { SecondStepForm } from './SecondStepForm.tsx';
 import { useTexts } from './texts.ts';
 
 type Field = 'email' | 'password';
@@ -24,8 +25,6 @@ function mistakesIn(values: Record<Field, string>) {
   return mistakes;
 }
 
-const inSeconds = (seconds: number) => Date.now() + seconds * 1000;
-
 export function SignInForm({ onSignedIn }: { onSignedIn: () => void }) {
   const t = useTexts();
   const form = useRef<HTMLFormElement>(null);
@@ -33,6 +32,7 @@ export function SignInForm({ onSignedIn }: { onSignedIn: () => void }) {
   const [mistakes, setMistakes] = useState<Mistakes>({});
   const [trouble, setTrouble] = useState<{ failure?: Failure; lockedUntil?: number }>({});
   const [pending, setPending] = useState(false);
+  const [secondStep, setSecondStep] = useState<SecondStep>();
 
   function show(found: Mistakes) {
     setMistakes(found);
@@ -54,6 +54,7 @@ export function SignInForm({ onSignedIn }: { onSignedIn: () => void }) {
     setPending(false);
     const [problem] = data?.signIn.problems ?? [];
     if (failure) setTrouble({ failure });
+    else if (data.signIn.secondStep) setSecondStep(data.signIn.secondStep);
     else if (!problem) onSignedIn();
     else if (problem.retryAfterSeconds)
       setTrouble({ lockedUntil: inSeconds(problem.retryAfterSeconds) });
@@ -72,6 +73,11 @@ export function SignInForm({ onSignedIn }: { onSignedIn: () => void }) {
       setMistakes((before) => ({ ...before, [name]: undefined }));
     },
   });
+
+  if (secondStep) {
+    const onBack = () => setSecondStep(undefined);
+    return <SecondStepForm credentials={values} step={secondStep} {...{ onSignedIn, onBack }} />;
+  }
 
   return (
     <form

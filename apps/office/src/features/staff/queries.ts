@@ -21,6 +21,13 @@ export const signInMutation = graphql(
   `
     mutation SignIn($input: SignInInput!) {
       signIn(input: $input) {
+        secondStep {
+          needsNewPassword
+          enrolment {
+            secret
+            uri
+          }
+        }
         problems {
           ...ProblemFields
         }
@@ -29,6 +36,8 @@ export const signInMutation = graphql(
   `,
   [problemFields],
 );
+
+export type SecondStep = NonNullable<ResultOf<typeof signInMutation>['signIn']['secondStep']>;
 
 export const signOutMutation = graphql(`
   mutation SignOut {

@@ -70,6 +70,24 @@
   color: var(--muted);
   font-size: 1rem;
 }
+.enrolment {
+  display: grid;
+  gap: 0.5rem;
+  & h2 {
+    font-size: 1.0625rem;
+  }
+  & p {
+    color: var(--muted);
+  }
+  & img {
+    width: min(100%, 12rem);
+    border-radius: var(--control-radius);
+  }
+  & code {
+    font-size: 0.875rem;
+    user-select: all;
+  }
+}
 @media (width < 48rem) {
   .page {
     grid-template: auto 1fr / minmax(0, 1fr);

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { isIP } from 'node:net';
+import { Client, EqualityFilter, InvalidCredentialsError, OrFilter, type Entry } from 'ldapts';
+import type { PortalSettings } from '../portal-settings.ts';
+import type { PortalUsers } from '../ports.ts';
+
+const deadlineMs = 3000;
+
+/** A directory that hangs must not tie up all the places in the queue for signing in. */
+const maxOpen = 16;
+
+/** Attribute names ignore letter case. */
+const valuesOf = (entry: Entry, attribute: string) =>
+  Object.entries(entry)
+    .filter(([name]) => name.toLowerCase() === attribute.toLowerCase())
+    .flatMap(([, values]) => [values].flat().map(String));
+
+/** Finds the entry as a service account, then binds as that entry. Never without TLS. */
+export function ldapPortalUsers(settings: PortalSettings): PortalUsers {
+  const { url, baseDn, numberAttribute, caFile } = settings;
+  const attributes = [numberAttribute, ...settings.loginAttributes];
+  const { protocol, hostname } = new URL(url);
+  const host = hostname.replace(/^\[|\]$/g, '');
+  const ca = caFile && readFileSync(caFile);
+  const tls = () => ({ ca, host, servername: isIP(host) ? undefined : host });
+  let open = 0;
+
+  async function find(client: Client, login: string) {
+    const filters = attributes.map((attribute) => new EqualityFilter({ attribute, value: login }));
+    const filter = new OrFilter({ filters });
+    const { searchEntries } = await client.search(baseDn, { filter, attributes });
+    // LDAP takes many spellings for equal, and each would come with five tries of its own.
+    const [entry, ...others] = searchEntries.filter((found) =>
+      attributes
+        .flatMap((attribute) => valuesOf(found, attribute))
+        .some((value) => value.toLowerCase() === login.toLowerCase()),
+    );
+    return others.length === 0 ? entry : undefined;
+  }
+
+  async function check(client: Client, login: string, password: string) {
+    if (protocol === 'ldap:') await client.startTLS(tls());
+    await client.bind(settings.bindDn, settings.bindPassword);
+    const entry = await find(client, login);
+    try {
+      // Without an entry the same steps are taken, so that the time does not tell.
+      await client.bind(entry?.dn ?? `cn=${randomUUID()},${baseDn}`, password);
+    } catch (error) {
+      if (error instanceof InvalidCredentialsError) return null;
+      throw error;
+    }
+    const [number, ...more] = entry ? valuesOf(entry, numberAttribute) : [];
+    return number && more.length === 0 ? number : null;
+  }
+
+  return {
+    async customerNumberOf(login, password) {
+      // In LDAP, a bind with an empty password succeeds as an anonymous one.
+      if (!password) return null;
+      if (open >= maxOpen) throw new Error('The directory is not keeping up');
+      const client = new Client({
+        url,
+        connectTimeout: deadlineMs,
+        timeout: deadlineMs,
+        tlsOptions: protocol === 'ldaps:' ? tls() : undefined,
+      });
+      open++;
+      try {
+        return await check(client, login, password);
+      } finally {
+        open--;
+        void client.unbind().catch(() => undefined);
+      }
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { availableParallelism } from 'node:os';
+import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
+import { Overloaded } from '../../refusal.ts';
+
+// Hashing shares Node's thread pool with the check of every token, so it gets half of it at most.
+const threads = Math.min(availableParallelism(), Number(process.env.UV_THREADPOOL_SIZE) || 4);
+const inTurn = pLimit(Math.max(1, Math.floor(threads / 2)));
+
+/** About a second's work. */
+export const maxWaiting = 64;
+let waiting = 0;
+
+/** Runs work that will need the hasher, or refuses at once, before it has cost anything. */
+export async function admitted<Result>(work: () => Promise<Result>) {
+  if (waiting >= maxWaiting) throw new Overloaded();
+  waiting++;
+  try {
+    return await work();
+  } finally {
+    waiting--;
+  }
+}
+
+/** Argon2id with the library's defaults, which are OWASP's: 19 MiB, two passes. */
+export const hashPassword = (password: string) => inTurn(() => hash(password));
+
+let nobodysHash: Promise<string> | undefined;
+
+/** Takes as long without a hash as with one. */
+export async function matchesPassword(passwordHash: string | undefined, password: string) {
+  const standIn = await (nobodysHash ??= hashPassword(randomUUID()));
+  return inTurn(() => verify(passwordHash ?? standIn, password));
+}

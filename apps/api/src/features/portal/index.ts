@@ -1,0 +1,1 @@
+export { portalCheck } from './portal-check.ts';

@@ -1,0 +1,35 @@
+import { agencyForm } from '@insurance/domain/staff-forms';
+import type { Staff } from '../../db/actors.ts';
+import type { Transaction } from '../../db/database.ts';
+import { parseInput, refusal } from '../../refusal.ts';
+import type { Services } from '../../services.ts';
+import { recordAudit } from '../audit/index.ts';
+
+function columnsOf({ insurer }: Services, input: unknown) {
+  const { hours, ...agency } = parseInput(agencyForm(insurer.country), input);
+  return { ...agency, hours: JSON.stringify(hours) };
+}
+
+export async function addAgency(services: Services, tx: Transaction, by: Staff, input: unknown) {
+  const added = await tx.db
+    .insertInto('agencies')
+    .values(columnsOf(services, input))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!added) throw refusal('ALREADY_TAKEN', 'number');
+  await recordAudit(tx, { action: 'AGENCY_ADDED', staffId: by.staffId, subjectId: added.id });
+}
+
+/** The number names the agency and stays, because an import finds it by that. */
+export async function changeAgency(services: Services, tx: Transaction, by: Staff, input: unknown) {
+  const { number, ...columns } = columnsOf(services, input);
+  const changed = await tx.db
+    .updateTable('agencies')
+    .set(columns)
+    .where('number', '=', number)
+    .returning('id')
+    .executeTakeFirst();
+  if (!changed) throw refusal('NOT_FOUND', 'number');
+  await recordAudit(tx, { action: 'AGENCY_CHANGED', staffId: by.staffId, subjectId: changed.id });
+}

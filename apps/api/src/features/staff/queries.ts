@@ -1,0 +1,32 @@
+import { staffListed } from '@insurance/domain/staff-rules';
+import { sql } from 'kysely';
+import { defineRead, type Slots } from '../../db/reads.ts';
+
+export const agencyName = defineRead((db, { agencyId }: Slots<{ agencyId: string }>) =>
+  db.selectFrom('agencies').select('name').where('id', '=', agencyId),
+);
+
+export const staffMatching = defineRead((db, { search }: Slots<{ search: string }>) =>
+  db
+    .selectFrom('staff')
+    .leftJoin('agencies', 'agencies.id', 'agency_id')
+    .select(['staff.id', 'staff.name', 'staff.email', 'role', 'disabled'])
+    .select(['agency_id as agencyId', 'agencies.name as agencyName'])
+    .select(sql<boolean>`totp_last_step is not null`.as('enrolled'))
+    .where(
+      sql<boolean>`strpos(lower(concat_ws(' ', staff.name, staff.email, agencies.name, agencies.number)),
+        lower(${search})) > 0`,
+    )
+    .orderBy('disabled')
+    .orderBy('staff.name')
+    .orderBy('staff.email')
+    .limit(sql.lit(staffListed)),
+);
+
+export const allAgencies = defineRead((db) =>
+  db
+    .selectFrom('agencies')
+    .select(['id', 'number', 'name', 'phone', 'email', 'street', 'postcode', 'city', 'hours'])
+    .orderBy('name')
+    .orderBy('number'),
+);

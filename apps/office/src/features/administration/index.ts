@@ -1,0 +1,2 @@
+export { AgenciesPage } from './AgenciesPage.tsx';
+export { StaffPage } from './StaffPage.tsx';

@@ -1,0 +1,82 @@
+import { ScrollText } from 'lucide-react';
+import { useCallback, useState } from 'react';
+import { pick, read } from '../../api/client.ts';
+import { graphql } from '../../api/graphql.ts';
+import { usePages } from '../../api/use-pages.ts';
+import { useFormats } from '../../ui/i18n.ts';
+import { Aside, Card, Page, Table } from '../../ui/Page.tsx';
+import { SearchField } from '../../ui/SearchField.tsx';
+import { Blank, Missing, ShowMore, Stale } from '../../ui/states.tsx';
+import { useTexts } from './texts.ts';
+
+const logQuery = graphql(`
+  query AuditLog($search: String!, $after: String) {
+    auditLog(search: $search, after: $after) {
+      nodes {
+        id
+        at
+        action
+        staffName
+        staffEmail
+        customerNumber
+        subjectName
+      }
+      pageInfo {
+        endCursor
+        hasNextPage
+      }
+    }
+  }
+`);
+
+export function AuditPage() {
+  const t = useTexts();
+  const format = useFormats();
+  const [search, setSearch] = useState('');
+  const log = usePages(
+    useCallback(
+      async (after: string | null) =>
+        pick(await read(logQuery, { search, after }), (data) => data.auditLog),
+      [search],
+    ),
+  );
+  const entries = log.data?.nodes;
+
+  return (
+    <Page title={t('log')} intro={t('intro')}>
+      <SearchField label={t('search')} onSearch={setSearch} />
+      <Stale live={log} />
+      <Card>
+        {!entries && <Missing live={log} />}
+        {entries?.length === 0 && (
+          <Blank icon={ScrollText} title={t('none')} hint={t('noneHint')} />
+        )}
+        {entries && entries.length > 0 && (
+          <Table
+            label={t('log')}
+            rows={entries}
+            columns={[
+              [t('when'), ({ at }) => `${format.dayOf(at)}, ${format.timeOf(at)}`],
+              [
+                t('who'),
+                ({ staffName, staffEmail }) => (
+                  <>
+                    {staffName ?? t('noStaff')}
+                    <Aside>{staffEmail}</Aside>
+                  </>
+                ),
+              ],
+              [t('what'), ({ action }) => <strong>{t(action)}</strong>],
+              [
+                t('concerning'),
+                ({ customerNumber: number, subjectName }) =>
+                  number ? t('customer', { number }) : subjectName,
+              ],
+            ]}
+          />
+        )}
+        <ShowMore pages={log} />
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,2 @@
+export { OrderLetter } from './OrderLetter.tsx';
+export { PrintQueuePage } from './PrintQueuePage.tsx';

@@ -1,0 +1,86 @@
+import { defineTexts } from '../../ui/i18n.ts';
+
+export const useTexts = defineTexts('letters', {
+  en: {
+    queue: 'Print queue',
+    intro:
+      'Download the letters, print them single-sided for window envelopes, then confirm. Each download is recorded.',
+    download: 'Download PDF ({{number}})',
+    confirm: 'Mark as printed ({{number}})',
+    again: 'Download again',
+    fileName: 'letters',
+    letter: 'Letter',
+    customer: 'Customer number',
+    since: 'Waiting since',
+    status: 'Status',
+    waiting: 'To print',
+    downloaded: 'Downloaded',
+    ACTIVATION: 'Activation code',
+    RESET: 'Code for a new password',
+    NOTICE: 'Notice',
+    beyond: '{{number}} more will follow once these are printed.',
+    gone: 'These letters are no longer in the queue.',
+    empty: 'Nothing to print',
+    emptyHint: 'Letters that customers or agencies ask for appear here by themselves.',
+    question: 'Are they all on paper?',
+    questionHint:
+      'The downloaded letters are then deleted here and cannot be printed again. Delete the PDF on your computer too: it holds the codes.',
+    notYet: 'Not yet',
+    printed: 'Yes, printed',
+    access: 'Access to the app',
+    activationHint:
+      'Head office posts an activation code to the address on file. No birth date is needed, and you never see the code.',
+    resetHint:
+      'For a forgotten password, head office posts a code to the address on file. You never see the code.',
+    orderActivation: 'Order activation letter',
+    orderReset: 'Order letter for a new password',
+    ordered: 'A letter is waiting to be printed.',
+    printedOn: 'A letter was printed on {{day}}.',
+    validUntil: 'Its code runs out on {{day}}.',
+    NOT_ALLOWED: 'The address on file is incomplete, so no letter can be sent.',
+    RESEND_TOO_SOON: 'A letter was ordered a moment ago.',
+    TOO_MANY_REQUESTS:
+      'Five letters were ordered within a week. Check the address with the customer.',
+  },
+  de: {
+    queue: 'Druckliste',
+    intro:
+      'Laden Sie die Briefe herunter, drucken Sie sie einseitig für Fensterumschläge und bestätigen Sie dann. Jeder Abruf wird protokolliert.',
+    download: 'PDF herunterladen ({{number}})',
+    confirm: 'Als gedruckt markieren ({{number}})',
+    again: 'Erneut herunterladen',
+    fileName: 'briefe',
+    letter: 'Brief',
+    customer: 'Kundennummer',
+    since: 'Wartet seit',
+    status: 'Status',
+    waiting: 'Zu drucken',
+    downloaded: 'Heruntergeladen',
+    ACTIVATION: 'Aktivierungscode',
+    RESET: 'Code für ein neues Passwort',
+    NOTICE: 'Mitteilung',
+    beyond: '{{number}} weitere folgen, sobald diese gedruckt sind.',
+    gone: 'Diese Briefe sind nicht mehr in der Druckliste.',
+    empty: 'Nichts zu drucken',
+    emptyHint: 'Briefe, die Kunden oder Agenturen anfordern, erscheinen hier von selbst.',
+    question: 'Sind alle gedruckt?',
+    questionHint:
+      'Die heruntergeladenen Briefe werden dann hier gelöscht und lassen sich nicht erneut drucken. Löschen Sie auch das PDF auf Ihrem Computer: Es enthält die Codes.',
+    notYet: 'Noch nicht',
+    printed: 'Ja, gedruckt',
+    access: 'Zugang zur App',
+    activationHint:
+      'Die Zentrale schickt einen Aktivierungscode an die hinterlegte Anschrift. Ein Geburtsdatum ist nicht nötig, und Sie sehen den Code nie.',
+    resetHint:
+      'Bei vergessenem Passwort schickt die Zentrale einen Code an die hinterlegte Anschrift. Sie sehen den Code nie.',
+    orderActivation: 'Aktivierungsbrief bestellen',
+    orderReset: 'Brief für ein neues Passwort bestellen',
+    ordered: 'Ein Brief wartet auf den Druck.',
+    printedOn: 'Ein Brief wurde am {{day}} gedruckt.',
+    validUntil: 'Sein Code läuft am {{day}} ab.',
+    NOT_ALLOWED: 'Die hinterlegte Anschrift ist unvollständig, daher ist kein Brief möglich.',
+    RESEND_TOO_SOON: 'Soeben wurde bereits ein Brief bestellt.',
+    TOO_MANY_REQUESTS:
+      'Innerhalb einer Woche wurden fünf Briefe bestellt. Bitte klären Sie die Anschrift.',
+  },
+});
