@@ -1,9 +1,22 @@
+import type { Hotlines } from '@insurance/domain/hotlines';
 import { palettes } from '@insurance/tokens';
 import type { ExpoConfig } from 'expo/config';
+import { readFileSync } from 'node:fs';
 
 const { light, dark } = palettes;
 const applicationId = 'example.lindenhof.service';
 const faceIDPermission = 'Entsperren Sie die App mit Face ID. / Unlock the app with Face ID.';
+
+/** From the server's own settings file, so that a phone knows them before it has ever been online. */
+function hotlines() {
+  const file = process.env.INSURER_CONFIG;
+  if (!file) return undefined;
+  const settings = JSON.parse(new TextDecoder().decode(readFileSync(file))) as {
+    hotlines?: Hotlines;
+  };
+  if (!settings.hotlines?.assistance) throw new Error(`${file} has no hotlines.assistance`);
+  return settings.hotlines;
+}
 
 const config: ExpoConfig = {
   name: 'Lindenhof',
@@ -32,6 +45,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
+  extra: { hotlines: hotlines() },
   experiments: { reactCompiler: true },
   plugins: [
     [
@@ -43,6 +57,17 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-localization', { supportedLocales: ['de', 'en'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'So findet die Pannenhilfe Sie. / So that roadside help can find you.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: light.brand }],
     ['expo-local-authentication', { faceIDPermission }],
     ['expo-secure-store', { faceIDPermission, configureAndroidBackup: false }],

@@ -28,6 +28,7 @@ export async function createApp(services: Services, options: { trustedProxies: s
   });
 
   await app.register(fastifyCookie, { hook: false });
+  const { analytics } = services.insurer;
   // Built once: @fastify/helmet parses these options again for every request.
   const securityHeaders = helmet({
     referrerPolicy: { policy: 'same-origin' },
@@ -37,6 +38,7 @@ export async function createApp(services: Services, options: { trustedProxies: s
         styleSrc: ["'self'", "'unsafe-inline'"],
         // A picture from the vault is shown from memory.
         imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", ...(analytics ? [analytics.url] : [])],
         fontSrc: ["'self'"],
         frameAncestors: ["'none'"],
         upgradeInsecureRequests: null,

@@ -25,6 +25,12 @@ export type Routes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Contract: { id: string };
+  RoadHelp: undefined;
+  RoadRequest: undefined;
+  RoadCase: { id: string };
+  ServiceCard: undefined;
+  Legal: undefined;
+  LegalRequest: undefined;
   Documents: undefined;
   /** For a file that is not on the server, use `useShowFile` of the documents feature. */
   Viewer: { kind: 'document' | 'attachment' | 'local'; id: string };

@@ -5,6 +5,7 @@ jest.mock('expo-secure-store', () => require('./fakes/secure-store'));
 jest.mock('expo-local-authentication', () => require('./fakes/biometrics').localAuthentication);
 jest.mock('expo-screen-capture', () => require('./fakes/screen-capture'));
 jest.mock('expo-device', () => ({ modelName: 'Test phone' }));
+jest.mock('expo-location', () => require('./fakes/location'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-crypto', () => require('./fakes/crypto'));
 jest.mock('expo-file-system', () => require('./fakes/file-system'));

@@ -68,7 +68,14 @@ void describe('the native projects', () => {
     const asked = [...manifest().matchAll(/<uses-permission [^>]*>/g)]
       .filter(([element]) => !element.includes('tools:node="remove"'))
       .map(([element]) => /permission\.(\w+)/.exec(element)?.[1]);
-    assert.deepEqual(asked.sort(), ['INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']);
+    assert.deepEqual(asked.sort(), [
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'INTERNET',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'VIBRATE',
+    ]);
   });
 
   void test('Android keeps the app out of backups and allows no plain HTTP', () => {
@@ -83,6 +90,7 @@ void describe('the native projects', () => {
       'Camera',
       'FaceID',
       'LocalNetwork',
+      'LocationWhenInUse',
       'PhotoLibrary',
     ]);
     assert.match(infoPlist(), /NSAllowsArbitraryLoads<\/key>\s*<false/);

@@ -9,8 +9,8 @@ const between = (least: number, most: number) =>
     .min(least, refuseWith('INVALID'))
     .max(most, refuseWith('INVALID'));
 
-/** A position, an address or both say where to come. */
-export const assistanceForm = (country: string) =>
+/** A position, an address or both say where to come. `found` is the device's, which no field holds. */
+export const assistanceForm = (country: string, found?: { lat: number; lng: number }) =>
   z
     .object({
       contractId: z.string().min(1, refuseWith('REQUIRED')).pipe(rowId),
@@ -21,6 +21,7 @@ export const assistanceForm = (country: string) =>
       address: optional(line(assistanceRules.addressMaxLength)),
       callbackPhone: optional(phoneNumber(country)),
     })
+    .overwrite((request) => ({ ...request, ...found }))
     .check(({ value: { lat, lng, address }, issues }) => {
       const given = [lat, lng].filter((part) => typeof part === 'number').length;
       if (given === 2 || (given === 0 && address)) return;

@@ -7,4 +7,4 @@ export interface Hotlines {
 }
 
 /** From the range that the Bundesnetzagentur keeps free for films. */
-export const demoHotlines = { assistance: '+492214710111', legal: '+492214710222' };
+export const demoHotlines = { assistance: '+49 221 4710 111', legal: '+49 221 4710 222' };

@@ -75,6 +75,23 @@ export const StartQuery = graphql(`
           endCursor
         }
       }
+      serviceCards {
+        id
+        cardNumber
+        insuredName
+        contractNumber
+        product
+        cover
+        validFrom
+        validUntil
+        qrPayload
+      }
+      recentAssistanceCases {
+        id
+        caseNumber
+        status
+        createdAt
+      }
       unreadMessages
       unreadDocuments
       threads(first: 20) {

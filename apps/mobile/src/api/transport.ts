@@ -36,6 +36,7 @@ export async function send<Body>(
   const url = apiUrl() + path;
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), deadlineSeconds * 1000);
+  init.signal?.addEventListener('abort', () => deadline.abort());
   try {
     const response = await fetch(url, { ...init, signal: deadline.signal });
     const body = await read(response);

@@ -1,7 +1,7 @@
 import { palettes } from '@insurance/tokens';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider as ClientProvider } from 'urql';
 import { useInsurer } from '../api/insurer';
 import { SyncProvider } from '../api/sync';
@@ -9,6 +9,7 @@ import { keyboard } from '../device/keyboard';
 import { screenReader } from '../device/screen-reader';
 import { hideSplash, keepSplash } from '../device/splash';
 import { StatusBar } from '../device/status-bar';
+import { EmergencyHelp } from '../features/assistance';
 import { RecoverPhotos } from '../features/files/RecoverPhotos';
 import { LockGate } from '../features/lock/LockGate';
 import { PushBanner } from '../features/notifications/PushBanner';
@@ -16,6 +17,7 @@ import { useLanguage } from '../language/language';
 import { OutboxProvider } from '../outbox/use-outbox';
 import { restoreSession, useSession } from '../session/session';
 import { VaultContext } from '../storage/use-vault';
+import { Scroll } from '../ui/Screen';
 import { FailedState } from '../ui/states';
 import { PaletteContext } from '../ui/theme';
 import { jobKinds } from './job-kinds';
@@ -47,9 +49,12 @@ function Screens() {
       return null;
     case 'unreadable':
       return (
-        <View style={{ flex: 1, justifyContent: 'center' }} onLayout={hideSplash}>
-          <FailedState onRetry={restoreSession} />
-        </View>
+        <SafeAreaView style={{ flex: 1 }} onLayout={hideSplash}>
+          <Scroll>
+            <FailedState onRetry={restoreSession} />
+            <EmergencyHelp />
+          </Scroll>
+        </SafeAreaView>
       );
     case 'signedOut':
       return (

@@ -3,6 +3,7 @@ import { ThreadQuery } from '../api/thread-query';
 import { useKeptQueries } from '../api/use-kept-queries';
 import { useKeptClaims } from '../features/claims';
 import { useKeptDocuments } from '../features/documents';
+import { useKeptCards } from '../features/service-card';
 
 /** Fetches ahead what must open without a network, beyond the start query. */
 export function KeptOffline() {
@@ -13,5 +14,6 @@ export function KeptOffline() {
   );
   useKeptClaims();
   useKeptDocuments();
+  useKeptCards();
   return null;
 }

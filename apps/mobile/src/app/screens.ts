@@ -1,6 +1,7 @@
 import type { FunctionComponent } from 'react';
 import { WelcomeScreen } from '../features/access/WelcomeScreen';
 import { LockScreen } from '../features/lock/LockScreen';
+import { RoadHelpScreen } from '../features/assistance/RoadHelpScreen';
 import type { Routes } from '../routes';
 import { later } from './later';
 import { Tabs } from './Tabs';
@@ -40,6 +41,12 @@ export const signedInScreens: StackScreen[] = [
   { name: 'Devices', path: 'profile/devices', component: later('DevicesScreen') },
   { name: 'EnableLock', path: 'profile/lock', component: later('EnableLockScreen') },
   { name: 'Statement', path: 'about/:kind', component: later('StatementScreen') },
+  { name: 'RoadHelp', path: 'help', component: RoadHelpScreen },
+  { name: 'RoadRequest', path: 'help/request', component: later('RoadRequestScreen') },
+  { name: 'RoadCase', path: 'help/cases/:id', component: later('RoadCaseScreen') },
+  { name: 'ServiceCard', path: 'service-card', component: later('ServiceCardScreen') },
+  { name: 'Legal', path: 'legal', component: later('LegalScreen') },
+  { name: 'LegalRequest', path: 'legal/request', component: later('LegalRequestScreen') },
   { name: 'Contract', path: 'contracts/:id', component: later('ContractScreen') },
   { name: 'Documents', path: 'documents', component: later('DocumentsScreen') },
   { name: 'Viewer', path: 'view/:kind/:id', component: later('ViewerScreen') },

@@ -4,6 +4,7 @@ export const useUiTexts = defineTexts('ui', {
   en: {
     back: 'Back',
     close: 'Close',
+    noDialler: 'This device cannot make calls. The number is {{phone}}.',
     retry: 'Try again',
     loading: 'Loading',
     showMore: 'Show more',
@@ -19,6 +20,7 @@ export const useUiTexts = defineTexts('ui', {
   de: {
     back: 'Zurück',
     close: 'Schließen',
+    noDialler: 'Dieses Gerät kann nicht telefonieren. Die Nummer lautet {{phone}}.',
     retry: 'Erneut versuchen',
     loading: 'Wird geladen',
     showMore: 'Mehr anzeigen',

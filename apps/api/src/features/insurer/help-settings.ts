@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-const hotline = z.e164('must look like +49221123456').optional();
+/** Shown as it is written. With the country code, since help is needed abroad too. */
+const hotline = z
+  .string()
+  .regex(/^\+[1-9]( ?\d){6,14}$/, 'must look like +49 221 123456')
+  .optional();
 
 const origin = z
   .url({ protocol: /^https?$/, error: 'must look like https://service.example.com' })

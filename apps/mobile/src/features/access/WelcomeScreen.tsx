@@ -11,6 +11,7 @@ import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
 import { StatementButtons } from '../profile';
+import { EmergencyHelp } from '../assistance';
 import { DemoSignIns } from './DemoSignIns';
 import { useAccessTexts } from './texts';
 
@@ -60,6 +61,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             />
           </Row>
         </Stack>
+
+        <EmergencyHelp />
 
         {insurer?.isDemo && <DemoSignIns />}
         <StatementButtons />

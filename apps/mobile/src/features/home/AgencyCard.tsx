@@ -17,6 +17,7 @@ import { Icon, type Glyph } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 import { Row, Stack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
+import { useUiTexts } from '../../ui/texts';
 import { useHomeTexts } from './texts';
 
 function Detail({ glyph, children }: PropsWithChildren<{ glyph: Glyph }>) {
@@ -30,6 +31,7 @@ function Detail({ glyph, children }: PropsWithChildren<{ glyph: Glyph }>) {
 
 export function AgencyCard({ agency }: { agency: Customer['agency'] }) {
   const t = useHomeTexts();
+  const ui = useUiTexts();
   const format = useFormats();
   const navigation = useNavigation();
   const insurer = useInsurer();
@@ -79,7 +81,7 @@ export function AgencyCard({ agency }: { agency: Customer['agency'] }) {
           />
         )}
       </Row>
-      {phone && cannotDial && <Notice tone="info" text={t('noDialler', { phone })} />}
+      {phone && cannotDial && <Notice tone="info" text={ui('noDialler', { phone })} />}
     </Card>
   );
 }

@@ -12,6 +12,7 @@ import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { OpenClaims } from '../claims';
 import { SignInUnavailable } from '../access';
+import { RoadHelpLink } from '../assistance';
 import { ContractRow } from '../contracts';
 import { DocumentsLink } from '../documents';
 import { AgencyCard } from './AgencyCard';
@@ -77,6 +78,7 @@ export function HomeScreen() {
           </ScreenTitle>
           <SignInUnavailable />
         </Stack>
+        <RoadHelpLink />
         <Loaded query={sync}>
           {(customer) => (
             <>

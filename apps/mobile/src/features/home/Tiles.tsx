@@ -1,6 +1,8 @@
 import { radii, space } from '@insurance/tokens';
 import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Scale from 'lucide-react-native/icons/scale';
 import { Pressable } from 'react-native';
 import { scaled } from '../../device/font-scale';
 import type { Routes } from '../../routes';
@@ -22,6 +24,8 @@ interface Tile {
 
 const tiles: Tile[] = [
   // What is needed away from home
+  { to: 'ServiceCard', glyph: IdCard, label: 'serviceCard' },
+  { to: 'Legal', glyph: Scale, label: 'legalAdvice' },
 
   // New cover
 

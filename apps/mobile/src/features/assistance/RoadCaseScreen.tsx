@@ -1,0 +1,137 @@
+import { isOpenCase, type CaseStatus } from '@insurance/domain/assistance-rules';
+import type { Tone } from '@insurance/tokens';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useClient } from 'urql';
+import { request } from '../../api/client';
+import type { ResultOf } from '../../api/graphql';
+import { useSync } from '../../api/sync';
+import { useOnline } from '../../api/transport';
+import { useLiveQuery } from '../../api/use-live-query';
+import { isInForeground } from '../../device/foreground';
+import { useFormats } from '../../language/language';
+import type { ScreenProps } from '../../routes';
+import { FactRow, RowGroup } from '../../ui/Card';
+import { ConfirmedAction } from '../../ui/forms/ConfirmedAction';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { QueryStatus } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { AssistanceCall } from './Calls';
+import { CancelAssistance, CaseQuery } from './operations';
+import { useRequestTexts } from './request-texts';
+import { confirmedNumbers } from './send-request';
+import { StartClaimRow } from './StartClaimRow';
+import { useAssistanceTexts } from './texts';
+import { PositionFact } from './Whereabouts';
+
+type Case = NonNullable<ResultOf<typeof CaseQuery>['me']['assistanceCase']>;
+
+const tones: Record<CaseStatus, Tone> = {
+  RECEIVED: 'info',
+  ON_THE_WAY: 'success',
+  CLOSED: 'neutral',
+  CANCELLED: 'neutral',
+};
+
+const refreshSeconds = 4;
+
+function Details({ help }: { help: Case }) {
+  const t = useRequestTexts();
+  const words = useAssistanceTexts();
+  const format = useFormats();
+  const client = useClient();
+  const { id, lat, lng, accuracyMetres, address, vehicle, callbackPhone, createdAt } = help;
+  const position = lat === null || lng === null ? undefined : { lat, lng, accuracyMetres };
+  const problem = words(help.problem);
+
+  return (
+    <>
+      <RowGroup>
+        <FactRow label={t('problemLabel')} value={problem} />
+        {vehicle && <FactRow label={words('vehicle')} value={vehicle} />}
+        {position && <PositionFact {...position} />}
+        {address && <FactRow label={t('address')} value={address} />}
+        {callbackPhone && <FactRow label={t('callbackPhone')} value={callbackPhone} />}
+        <FactRow
+          label={t('requested')}
+          value={`${format.dayOf(createdAt)}, ${format.timeOf(createdAt)}`}
+        />
+      </RowGroup>
+      <RowGroup>
+        <StartClaimRow
+          contractId={help.contractId ?? undefined}
+          occurredAt={createdAt}
+          position={position}
+          address={address}
+          description={words('claimDescription', { problem, number: help.caseNumber })}
+        />
+      </RowGroup>
+      {isOpenCase(help.status) && (
+        <ConfirmedAction
+          label={t('cancel')}
+          question={t('cancelQuestion')}
+          yes={t('cancelYes')}
+          no={t('cancelNo')}
+          perform={async () =>
+            (await request(client, CancelAssistance, { id })).cancelAssistance.problems
+          }
+        />
+      )}
+    </>
+  );
+}
+
+export function RoadCaseScreen({ route }: ScreenProps<'RoadCase'>) {
+  const t = useRequestTexts();
+  const words = useAssistanceTexts();
+  const format = useFormats();
+  const online = useOnline();
+  const isFocused = useIsFocused();
+  const { id } = route.params;
+  const query = useLiveQuery(CaseQuery, { id });
+  const { refresh } = query;
+  const help = query.data?.me.assistanceCase;
+  const synced = useSync().data?.recentAssistanceCases.find((each) => each.id === id);
+  const known = help ?? synced;
+
+  useEffect(() => {
+    if (!isFocused) return;
+    void refresh();
+    const timer = setInterval(() => {
+      if (isInForeground()) void refresh();
+    }, refreshSeconds * 1000);
+    return () => clearInterval(timer);
+  }, [isFocused, refresh]);
+
+  const number = known?.caseNumber ?? confirmedNumbers.get(id);
+  const status = known?.status ?? 'RECEIVED';
+  const expected = status === 'ON_THE_WAY' && help?.helpExpectedAt;
+  const headline = [
+    words(`status${status}`),
+    expected && words('expectedAt', { time: format.timeOf(expected) }),
+  ];
+
+  return (
+    <Screen title={t('title')}>
+      {number && (
+        <Stack gap="m">
+          <Stack accessible>
+            <Text colour="muted">{t('caseNumber')}</Text>
+            <Text size="title" strong figures selectable>
+              {number}
+            </Text>
+          </Stack>
+          <Notice tone={tones[status]} text={`${headline.filter(Boolean).join('. ')}.`} />
+          <Text>{t(`next${status}`)}</Text>
+          {(!online || query.failed) && <Notice tone="warning" text={t('notCurrent')} />}
+        </Stack>
+      )}
+      <AssistanceCall kind="secondary" />
+      {help && <Details help={help} />}
+      {help === null && <Text>{t('notFound')}</Text>}
+      {!number && <QueryStatus query={query} />}
+    </Screen>
+  );
+}

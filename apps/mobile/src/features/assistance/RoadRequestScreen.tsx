@@ -1,0 +1,161 @@
+import { assistanceForm } from '@insurance/domain/assistance-forms';
+import { roadProblems } from '@insurance/domain/assistance-rules';
+import { useEffect, useState } from 'react';
+import { track } from '../../analytics';
+import { useInsurer } from '../../api/insurer';
+import { useSync, type Customer } from '../../api/sync';
+import { useOnline } from '../../api/transport';
+import { useWriteId } from '../../api/use-write-id';
+import type { ScreenProps } from '../../routes';
+import { Button } from '../../ui/Button';
+import { RadioField } from '../../ui/forms/ChoiceFields';
+import { TextField } from '../../ui/forms/TextField';
+import { useForm } from '../../ui/forms/use-form';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { AssistanceCall } from './Calls';
+import { CaseRows, useOpenCases } from './CaseRows';
+import { useRequestTexts } from './request-texts';
+import { sendRequest } from './send-request';
+import { useAssistanceTexts } from './texts';
+import { usePosition } from './use-position';
+import { ReadAloud, useVehicles, Whereabouts } from './Whereabouts';
+
+interface Props {
+  vehicles: Customer['contracts'];
+  onArrived: (caseId: string) => void;
+}
+
+function RequestForm({ vehicles, onArrived }: Props) {
+  const t = useRequestTexts();
+  const words = useAssistanceTexts();
+  const sync = useSync();
+  const online = useOnline();
+  const openCases = useOpenCases();
+  const country = useInsurer()?.country ?? 'DE';
+  const search = usePosition({ ask: true });
+  const writeId = useWriteId();
+  const [tried, setTried] = useState<string[]>([]);
+  const [dismissed, setDismissed] = useState<unknown>();
+
+  const blank = {
+    contractId: vehicles.length === 1 ? vehicles[0]?.id : '',
+    problem: 'BREAKDOWN' as const,
+    address: '',
+    callbackPhone: sync.data?.phone ?? '',
+  };
+  const form = useForm(assistanceForm(country, search.position), blank, async (values) => {
+    const id = writeId.idFor(values);
+    setTried([...tried, id]);
+    const { assistanceCase, problems } = await sendRequest({ input: { ...values, id } })
+      .catch((error: unknown) => {
+        track('assistance_not_sent');
+        throw error;
+      })
+      .finally(() => void sync.refresh());
+    if (assistanceCase) {
+      track('assistance_requested', { position: search.position ? 'device' : 'typed' });
+      onArrived(assistanceCase.id);
+    }
+    return problems;
+  });
+
+  // Only the answer was lost.
+  const arrivedId = openCases.find(({ id }) => tried.includes(id))?.id;
+  useEffect(() => {
+    if (arrivedId) onArrived(arrivedId);
+  }, [arrivedId, onArrived]);
+
+  // The form gives way, so that the call is in view wherever the screen was scrolled to.
+  const notSent = form.failure !== null && form.failure !== dismissed;
+  if (notSent || !online) {
+    return (
+      <>
+        <Stack gap="m">
+          <Notice
+            tone={notSent ? 'danger' : 'warning'}
+            text={notSent ? t('notSent') : words('offline')}
+          />
+          <AssistanceCall kind="primary" />
+          {online && (
+            <Button
+              kind="secondary"
+              label={t('sendAgain')}
+              onPress={() => setDismissed(form.failure)}
+            />
+          )}
+        </Stack>
+        <ReadAloud search={search} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {openCases.length > 0 && (
+        <Stack gap="s">
+          <Text colour="muted">{t('alreadyOpen')}</Text>
+          <CaseRows cases={openCases} />
+        </Stack>
+      )}
+      <Whereabouts search={search} />
+      <TextField
+        control={form.control}
+        name="address"
+        label={t('address')}
+        hint={t('addressHint')}
+        optional={search.status === 'found'}
+      />
+      <RadioField
+        control={form.control}
+        name="problem"
+        label={t('problem')}
+        options={roadProblems.map((value) => ({ value, label: words(value) }))}
+      />
+      <RadioField
+        control={form.control}
+        name="contractId"
+        label={words('vehicle')}
+        options={vehicles.map(({ id, number, insuredObject }) => ({
+          value: id,
+          label: insuredObject ?? number,
+          hint: insuredObject ? number : undefined,
+        }))}
+      />
+      <TextField
+        control={form.control}
+        name="callbackPhone"
+        kind="phone"
+        label={t('callbackPhone')}
+        hint={t('callbackHint')}
+      />
+      <Stack gap="m">
+        <Button label={t('send')} onPress={form.submit} busy={form.busy} />
+        <AssistanceCall kind="secondary" />
+      </Stack>
+    </>
+  );
+}
+
+export function RoadRequestScreen({ navigation }: ScreenProps<'RoadRequest'>) {
+  const t = useRequestTexts();
+  const words = useAssistanceTexts();
+  const vehicles = useVehicles();
+  return (
+    <Screen title={t('title')}>
+      {vehicles?.[0] ? (
+        <RequestForm
+          vehicles={vehicles}
+          onArrived={(id) => navigation.replace('RoadCase', { id })}
+        />
+      ) : (
+        <>
+          {vehicles && <Text>{words('noCover')}</Text>}
+          <AssistanceCall kind="primary" />
+        </>
+      )}
+    </Screen>
+  );
+}

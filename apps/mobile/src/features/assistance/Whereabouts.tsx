@@ -1,0 +1,64 @@
+import { coordinates, coversVehicle } from '@insurance/domain/assistance-rules';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useSync } from '../../api/sync';
+import { useToday } from '../../api/use-today';
+import type { Position } from '../../device/location/types';
+import { Button } from '../../ui/Button';
+import { FactRow, RowGroup, Section } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
+import { Stack } from '../../ui/Stack';
+import { useAssistanceTexts } from './texts';
+import type { PositionSearch } from './use-position';
+
+export function useVehicles() {
+  const today = useToday();
+  return useSync().data?.contracts.filter((contract) => coversVehicle(today, contract));
+}
+
+export function PositionFact({ lat, lng, accuracyMetres }: Position) {
+  const t = useAssistanceTexts();
+  const position = coordinates(lat, lng);
+  const metres = Math.ceil(accuracyMetres ?? 0);
+  const value = metres ? t('positionWithin', { position, metres }) : position;
+  return <FactRow label={t('position')} value={value} />;
+}
+
+export function Whereabouts({ search }: { search: PositionSearch }) {
+  const t = useAssistanceTexts();
+  const { status, position, locate } = search;
+  if (status === 'locating') return <Notice tone="neutral" glyph={LocateFixed} text={t(status)} />;
+  if (status === 'idle') {
+    return (
+      <Button kind="secondary" glyph={LocateFixed} label={t('showPosition')} onPress={locate} />
+    );
+  }
+  return (
+    <Stack gap="xs">
+      {status === 'found' ? (
+        <RowGroup>
+          <PositionFact {...position} />
+        </RowGroup>
+      ) : (
+        <Notice tone="warning" text={t(status)} />
+      )}
+      <Button kind="quiet" glyph={LocateFixed} label={t('locateAgain')} onPress={locate} />
+    </Stack>
+  );
+}
+
+/** What the hotline will ask for. */
+export function ReadAloud({ search }: { search: PositionSearch }) {
+  const t = useAssistanceTexts();
+  const vehicles = useVehicles();
+  return (
+    <Section title={t('readAloud')}>
+      {vehicles?.map(({ id, number, insuredObject }) => (
+        <RowGroup key={id}>
+          {insuredObject && <FactRow label={t('vehicle')} value={insuredObject} />}
+          <FactRow label={t('policyNumber')} value={number} />
+        </RowGroup>
+      ))}
+      <Whereabouts search={search} />
+    </Section>
+  );
+}

@@ -1,0 +1,2 @@
+export { EmergencyHelp } from './EmergencyHelp';
+export { RoadHelpLink } from './RoadHelpLink';

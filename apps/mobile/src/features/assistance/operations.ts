@@ -1,0 +1,53 @@
+import { graphql } from '../../api/graphql';
+
+export const RequestAssistance = graphql(`
+  mutation RequestAssistance($input: RequestAssistanceInput!) {
+    requestAssistance(input: $input) {
+      assistanceCase {
+        id
+        caseNumber
+      }
+      problems {
+        code
+        path
+      }
+    }
+  }
+`);
+
+export const CaseQuery = graphql(`
+  query AssistanceCase($id: ID!) {
+    me {
+      id
+      assistanceCase(id: $id) {
+        id
+        caseNumber
+        status
+        problem
+        contractId
+        vehicle
+        lat
+        lng
+        accuracyMetres
+        address
+        callbackPhone
+        createdAt
+        helpExpectedAt
+      }
+    }
+  }
+`);
+
+export const CancelAssistance = graphql(`
+  mutation CancelAssistance($id: ID!) {
+    cancelAssistance(id: $id) {
+      assistanceCase {
+        id
+        status
+      }
+      problems {
+        code
+      }
+    }
+  }
+`);

@@ -1,0 +1,58 @@
+import { defineTexts } from '../../language/define-texts';
+
+export const useRequestTexts = defineTexts('assistance-request', {
+  en: {
+    title: 'Breakdown help',
+    alreadyOpen: 'You already have an open request.',
+    problem: 'What has happened?',
+    address: 'Address',
+    addressHint: 'Or the road, the direction and the last exit or marker post',
+    callbackPhone: 'Phone number',
+    callbackHint: 'Where we can reach you now',
+    send: 'Send request',
+    sendAgain: 'Try again',
+    notSent: 'Your request was not sent, and the app will not send it later. Please call us.',
+    caseNumber: 'Case number',
+    nextRECEIVED:
+      'Our assistance desk has your request. Stay somewhere safe and keep your phone free.',
+    nextON_THE_WAY: 'Stay somewhere safe near the vehicle and keep your phone free.',
+    nextCLOSED: 'If you still need help, please call us.',
+    nextCANCELLED: 'We are calling off the help. If you need it after all, please call us.',
+    notCurrent: 'We cannot update the status right now. It may have changed.',
+    notFound: 'We cannot find this case.',
+    problemLabel: 'Problem',
+    requested: 'Requested',
+    cancel: 'Cancel request',
+    cancelQuestion: 'Do you no longer need help?',
+    cancelYes: 'Yes, cancel',
+    cancelNo: 'Keep request',
+  },
+  de: {
+    title: 'Pannenhilfe',
+    alreadyOpen: 'Sie haben bereits eine offene Anfrage.',
+    problem: 'Was ist passiert?',
+    address: 'Adresse',
+    addressHint: 'Oder Straße, Fahrtrichtung und letzte Ausfahrt oder Kilometertafel',
+    callbackPhone: 'Telefonnummer',
+    callbackHint: 'Unter der wir Sie jetzt erreichen',
+    send: 'Anfrage senden',
+    sendAgain: 'Erneut versuchen',
+    notSent:
+      'Ihre Anfrage wurde nicht gesendet, und die App sendet sie auch nicht später. Bitte rufen Sie uns an.',
+    caseNumber: 'Fallnummer',
+    nextRECEIVED:
+      'Ihre Anfrage liegt unserer Pannenhilfe vor. Bleiben Sie an einem sicheren Ort und erreichbar.',
+    nextON_THE_WAY: 'Bleiben Sie an einem sicheren Ort nahe dem Fahrzeug und erreichbar.',
+    nextCLOSED: 'Wenn Sie noch Hilfe brauchen, rufen Sie uns bitte an.',
+    nextCANCELLED:
+      'Wir bestellen die Hilfe ab. Wenn Sie sie doch brauchen, rufen Sie uns bitte an.',
+    notCurrent: 'Wir können den Status gerade nicht aktualisieren. Er kann sich geändert haben.',
+    notFound: 'Diesen Fall finden wir nicht.',
+    problemLabel: 'Problem',
+    requested: 'Angefordert',
+    cancel: 'Anfrage stornieren',
+    cancelQuestion: 'Brauchen Sie keine Hilfe mehr?',
+    cancelYes: 'Ja, stornieren',
+    cancelNo: 'Anfrage behalten',
+  },
+});

@@ -1,0 +1,131 @@
+import { addDays } from '@insurance/domain/calendar';
+import { legalRequestForm } from '@insurance/domain/legal-forms';
+import { legalRules } from '@insurance/domain/legal-rules';
+import { wallClockAt } from '@insurance/domain/wall-clock';
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useClient } from 'urql';
+import type { z } from 'zod';
+import { request } from '../../api/client';
+import { graphql } from '../../api/graphql';
+import { useInsurer } from '../../api/insurer';
+import { useSync } from '../../api/sync';
+import { useWriteId } from '../../api/use-write-id';
+import type { ScreenProps } from '../../routes';
+import { useDraft } from '../../storage/use-draft';
+import { Button } from '../../ui/Button';
+import { RadioField } from '../../ui/forms/ChoiceFields';
+import { DayField, TimeField } from '../../ui/forms/DateFields';
+import { Submit } from '../../ui/forms/Submit';
+import { TextField } from '../../ui/forms/TextField';
+import { useForm } from '../../ui/forms/use-form';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { useUiTexts } from '../../ui/texts';
+import { useLegalTexts } from './texts';
+
+const RequestLegalAdvice = graphql(`
+  mutation RequestLegalAdvice($input: RequestLegalAdviceInput!) {
+    requestLegalAdvice(input: $input) {
+      legalRequest {
+        id
+        number
+      }
+      problems {
+        code
+        path
+      }
+    }
+  }
+`);
+
+type Values = z.input<ReturnType<typeof legalRequestForm>>;
+
+function RequestForm({ onSent }: { onSent: (number: string) => void }) {
+  const t = useLegalTexts();
+  const client = useClient();
+  const writeId = useWriteId();
+  const draft = useDraft<Partial<Values>>('legal-request');
+  const [today] = useState(() => wallClockAt(new Date()).day);
+  const callbackPhone = useSync().data?.phone ?? '';
+  const blank: Values = {
+    topic: '',
+    description: '',
+    callbackPhone,
+    when: 'SOON',
+    day: today,
+    time: '',
+  };
+
+  const schema = legalRequestForm(useInsurer()?.country ?? 'DE');
+  const form = useForm(schema, { ...blank, ...draft.value }, async (values) => {
+    const input = { ...values, id: writeId.idFor(values) };
+    const { legalRequest, problems } = (await request(client, RequestLegalAdvice, { input }))
+      .requestLegalAdvice;
+    if (legalRequest) {
+      void draft.discard();
+      onSent(legalRequest.number);
+    }
+    return problems;
+  });
+  const { control } = form;
+
+  const typed = useWatch({ control });
+  const keep = useEffectEvent((values: Partial<Values>) => {
+    void (values.topic || values.description ? draft.save(values) : draft.discard());
+  });
+  useEffect(() => keep(typed), [typed]);
+
+  return (
+    <>
+      <Notice tone="neutral" glyph={Lock} text={t('confidential')} />
+      <TextField control={control} name="topic" label={t('topic')} hint={t('topicHint')} />
+      <TextField
+        control={control}
+        name="description"
+        kind="longText"
+        label={t('description')}
+        hint={t('descriptionHint')}
+      />
+      <TextField control={control} name="callbackPhone" kind="phone" label={t('phone')} />
+      <RadioField
+        control={control}
+        name="when"
+        label={t('when')}
+        options={(['SOON', 'LATER'] as const).map((value) => ({ value, label: t(value) }))}
+      />
+      {typed.when === 'LATER' && (
+        <>
+          <DayField
+            control={control}
+            name="day"
+            label={t('day')}
+            min={today}
+            max={addDays(today, legalRules.daysAhead)}
+          />
+          <TimeField control={control} name="time" label={t('time')} />
+        </>
+      )}
+      <Submit form={form} label={t('send')} />
+    </>
+  );
+}
+
+export function LegalRequestScreen({ navigation }: ScreenProps<'LegalRequest'>) {
+  const t = useLegalTexts();
+  const ui = useUiTexts();
+  const [number, setNumber] = useState<string>();
+  return (
+    <Screen title={t('request')}>
+      {number ? (
+        <>
+          <Notice tone="success" text={t('received', { number })} />
+          <Button label={ui('close')} onPress={() => navigation.popTo('Legal')} />
+        </>
+      ) : (
+        <RequestForm onSent={setNumber} />
+      )}
+    </Screen>
+  );
+}

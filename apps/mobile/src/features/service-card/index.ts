@@ -1,0 +1,1 @@
+export { useKeptCards } from './saved-cards';

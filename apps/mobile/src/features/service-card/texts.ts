@@ -1,0 +1,54 @@
+import { defineTexts } from '../../language/define-texts';
+
+export const useCardTexts = defineTexts('service-card', {
+  en: {
+    title: 'Service card',
+    cardNumber: 'Card number',
+    contract: 'Contract',
+    validFrom: 'Valid from',
+    validUntil: 'Valid until',
+    valid: 'Valid',
+    expired: 'Expired',
+    notYetValid: 'Not yet valid',
+    expiredOnline: 'This card has expired. Your agency can tell you more.',
+    expiredOffline: 'This card has expired. If your cover continues, it renews when you go online.',
+    qrCode: 'QR code for checking the card of {{name}}',
+    howTo: 'Show this card at the hospital. Its staff can scan the code to check your cover.',
+    saved: 'Saved on this device on {{day}} at {{time}}. It works without a network.',
+    fetched: 'Last updated on {{day}} at {{time}}.',
+    none: 'No service card',
+    noneBody: 'The card comes with health insurance. Your agency will be glad to advise you.',
+    contactAgency: 'Contact agency',
+    replace: 'Replace card',
+    replaceQuestion:
+      'Could someone else have a picture of this card? It will get a new number and code, and every copy of the old one will check as not valid.',
+    replaceYes: 'Yes, replace',
+    replaceNo: 'Keep card',
+  },
+  de: {
+    title: 'Servicekarte',
+    cardNumber: 'Kartennummer',
+    contract: 'Vertrag',
+    validFrom: 'Gültig ab',
+    validUntil: 'Gültig bis',
+    valid: 'Gültig',
+    expired: 'Abgelaufen',
+    notYetValid: 'Noch nicht gültig',
+    expiredOnline: 'Diese Karte ist abgelaufen. Ihre Agentur kann Ihnen mehr sagen.',
+    expiredOffline:
+      'Diese Karte ist abgelaufen. Besteht Ihr Schutz weiter, verlängert sie sich, sobald Sie online sind.',
+    qrCode: 'QR-Code zur Prüfung der Karte von {{name}}',
+    howTo: 'Zeigen Sie diese Karte im Krankenhaus. Mit dem Code lässt sich Ihr Schutz dort prüfen.',
+    saved:
+      'Auf diesem Gerät gespeichert am {{day}} um {{time}} Uhr. Sie funktioniert auch ohne Netz.',
+    fetched: 'Zuletzt aktualisiert am {{day}} um {{time}} Uhr.',
+    none: 'Keine Servicekarte',
+    noneBody: 'Die Karte gehört zu einer Krankenversicherung. Ihre Agentur berät Sie gern.',
+    contactAgency: 'Agentur kontaktieren',
+    replace: 'Karte ersetzen',
+    replaceQuestion:
+      'Könnte jemand anderes ein Bild dieser Karte haben? Sie erhält eine neue Nummer und einen neuen Code, und jede Kopie der alten gilt bei der Prüfung als nicht gültig.',
+    replaceYes: 'Ja, ersetzen',
+    replaceNo: 'Karte behalten',
+  },
+});

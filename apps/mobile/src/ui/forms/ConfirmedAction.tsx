@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useOnline } from '../../api/transport';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Notice } from '../Notice';
+import { Row } from '../Stack';
+import { SubmitNotice } from './Submit';
+import { useAction, type ApiProblem } from './use-action';
+
+interface Props {
+  label: string;
+  kind?: 'primary' | 'quiet';
+  question: string;
+  yes: string;
+  no: string;
+  perform: () => Promise<readonly ApiProblem[]>;
+}
+
+/** A write that asks first, in place. */
+export function ConfirmedAction({ label, kind = 'quiet', question, yes, no, perform }: Props) {
+  const online = useOnline();
+  const [isAsking, setIsAsking] = useState(false);
+  const { run, busy, failure } = useAction();
+
+  const confirm = () =>
+    run(async () => {
+      const problems = await perform();
+      if (problems.length === 0) setIsAsking(false);
+      return problems;
+    });
+
+  if (!isAsking) return <Button kind={kind} label={label} onPress={() => setIsAsking(true)} />;
+  return (
+    <Card>
+      <Notice tone="neutral" text={question} />
+      <SubmitNotice failure={failure} />
+      <Row gap="m" wrap>
+        <Button grow label={yes} busy={busy} disabled={!online} onPress={confirm} />
+        <Button grow kind="secondary" label={no} onPress={() => setIsAsking(false)} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,308 @@
+import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { signInClerk } from '@insurance/test-support/clients';
+import { expect } from '@playwright/test';
+import jsQR from 'jsqr';
+import { DateTime } from 'luxon';
+import sharp from 'sharp';
+import { button, field, heading, openTab, row, shown, signIn } from './support/app.ts';
+import { expectAccessible, test } from './support/fixtures.ts';
+import { openItem, queueOf, signInToOffice } from './support/office.ts';
+
+const back = (page) => button(page, 'Back').click();
+const hotline = (page) => row(page, /^Call assistance \+49 221 4710 111/);
+
+async function scan(page) {
+  await page.getByRole('img', { name: /^QR code/ }).scrollIntoViewIfNeeded();
+  const { data, info } = await sharp(await page.screenshot())
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const pixels = new Uint8ClampedArray(data);
+  return jsQR(pixels, info.width, info.height, { inversionAttempts: 'dontInvert' })?.data;
+}
+
+async function openDesk(context, email) {
+  const desk = await context.newPage();
+  await signInToOffice(desk, email);
+  return desk;
+}
+
+async function openRequest(page) {
+  await row(page, 'Accident/Breakdown').click();
+  await row(page, 'Request breakdown help').click();
+}
+
+test.describe('on a phone set to Los Angeles', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('check 7, offline service card: the QR code scans, also in the dark, and can be checked', async ({
+    page,
+    context,
+  }) => {
+    await signIn(page, '10000001', { ownDevice: true });
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await context.setOffline(true);
+    await page.reload();
+    await button(page, 'Service card').click();
+    await expect(shown(page, /^Saved on this device on \d+ \w+ \d{4} at/)).toBeVisible();
+    await expectAccessible(page, 'help-card');
+    const link = await scan(page);
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect(page.getByRole('heading', { name: 'Service card' })).toHaveCSS(
+      'color',
+      'rgb(238, 242, 240)',
+    );
+    await expectAccessible(page, 'help-card-dark');
+    expect(await scan(page)).toBe(link);
+
+    const validUntil = await shown(page, /^\d+ \w+ \d{4}$/).textContent();
+    const lastDay = new Date(`${validUntil} 12:00 UTC`);
+    const inBerlin = (hour, minute) =>
+      DateTime.fromJSDate(lastDay, { zone: 'Europe/Berlin' }).startOf('day').plus({ hour, minute });
+    await page.clock.install({ time: inBerlin(1, 8).toJSDate() });
+    await page.reload();
+    await expect(shown(page, /^Valid$/)).toBeVisible();
+    await page.clock.pauseAt(inBerlin(23, 59).toJSDate());
+    await expect(shown(page, /^Valid$/)).toBeVisible();
+    await page.clock.fastForward('02:00');
+    await page.clock.resume();
+    await expect(shown(page, /^Expired$/)).toBeVisible();
+    await expect(page.getByRole('img', { name: /^QR code/ })).toHaveCount(0);
+    await expectAccessible(page, 'help-card-expired');
+
+    await context.setOffline(false);
+    await page.goto(link);
+    await expect(heading(page, 'This card is valid')).toBeVisible();
+    await expect(page.getByText('Anna Lindner')).toBeVisible();
+    await expectAccessible(page, 'help-check');
+    await page.goto(`${link}x`);
+    await expect(heading(page, 'This card is not valid')).toBeVisible();
+  });
+});
+
+test('check 8, breakdown without location: an address gives a case number, which the desk answers', async ({
+  page,
+  context,
+}) => {
+  const desk = await openDesk(context, 'panne@lindenhof.example');
+  await signIn(page);
+  await openRequest(page);
+  await expect(shown(page, 'The app may not use your location')).toBeVisible();
+  await field(page, 'Address').fill('B 55 bei Engelskirchen');
+  await page.getByRole('radio', { name: 'Accident' }).check();
+  await expectAccessible(page, 'help-request');
+  await button(page, 'Send request').click();
+  const number = await shown(page, /^A-\d{6}$/).textContent();
+
+  await openItem(desk, `Accident · ${number}`);
+  await expect(desk.getByRole('link', { name: 'Open the map' })).toHaveAttribute(
+    'href',
+    'https://www.openstreetmap.org/search?query=B%2055%20bei%20Engelskirchen',
+  );
+  await desk.getByLabel('Minutes until help arrives').fill('35');
+  await expectAccessible(desk, 'help-desk');
+  await desk.keyboard.press('Enter');
+  await expect(shown(page, /^Help is on its way. Expected at about/)).toBeVisible({
+    timeout: 10_000,
+  });
+  await expectAccessible(page, 'help-case');
+
+  await row(page, 'Start a claim').click();
+  await expect(page.getByRole('textbox', { name: /Place|Where/ })).toHaveValue(
+    'B 55 bei Engelskirchen',
+  );
+  await page.goBack();
+  await button(page, 'Cancel request').click();
+  await button(page, 'Yes, cancel').click();
+  await expect(shown(page, 'Request cancelled.')).toBeVisible();
+  await expect(queueOf(desk).getByRole('link', { name: `Cancelled · ${number}` })).toBeVisible({
+    timeout: 10_000,
+  });
+  await desk.close();
+});
+
+test.describe('with a position', () => {
+  test.use({
+    permissions: ['geolocation'],
+    geolocation: { latitude: 50.9375, longitude: 6.9603, accuracy: 14 },
+  });
+
+  test('the call is at hand with the server down, offline and when a request hangs', async ({
+    page,
+    context,
+    demo,
+  }) => {
+    await page.route('/graphql', (route) => route.abort());
+    await page.goto('/');
+    await expect(hotline(page)).toBeVisible();
+    await page.unrouteAll();
+
+    await page.clock.install();
+    await signIn(page);
+    await row(page, 'Accident/Breakdown').click();
+    await expect(row(page, 'Request breakdown help')).toBeVisible();
+    await expectAccessible(page, 'help-road');
+    await context.setOffline(true);
+    await expect(row(page, 'Request breakdown help')).toBeHidden();
+    await expect(hotline(page)).toBeVisible();
+    for (const text of [
+      '50.93750, 6.96030 (within 14 m)',
+      'K-AL 1486',
+      'KF-4100231',
+      'warning triangle',
+    ]) {
+      await expect(shown(page, text).last()).toBeVisible();
+    }
+    await expectAccessible(page, 'help-road-offline');
+    await context.setOffline(false);
+
+    // The request has to wait for a new token, which comes only after the app has given up.
+    const held = Promise.withResolvers();
+    let requests = 0;
+    await page.route('/graphql', async (route) => {
+      const { operationName } = route.request().postDataJSON();
+      if (operationName === 'RequestAssistance' && ++requests === 1)
+        return route.fulfill({ status: 401 });
+      if (operationName === 'Refresh') return held.resolve(route);
+      return route.continue();
+    });
+    await row(page, 'Request breakdown help').click();
+    await expect(field(page, 'Address (optional)')).toBeVisible();
+    await button(page, 'Send request').click();
+    const refresh = await held.promise;
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 7600));
+    await expect(shown(page, 'Your request was not sent')).toBeInViewport();
+    await expect(hotline(page)).toBeInViewport();
+    await page.clock.resume();
+    await expectAccessible(page, 'help-not-sent');
+    await Promise.all([
+      page.waitForResponse((reply) => reply.request().postData()?.includes('query Start')),
+      refresh.continue(),
+    ]);
+    expect(requests).toBe(1);
+
+    // The next try arrives, and its answer is lost.
+    await page.unrouteAll();
+    await page.route('/graphql', async (route) => {
+      if (route.request().postDataJSON().operationName !== 'RequestAssistance')
+        return route.continue();
+      await route.fetch();
+      return route.abort();
+    });
+    await button(page, 'Try again').click();
+    await button(page, 'Send request').click();
+    await expect(shown(page, 'Request received.')).toBeVisible();
+    const desk = await signInClerk(demo.url, 'panne@lindenhof.example');
+    const { queue } = await desk(
+      '{ queue(state: NEEDS_ACTION) { nodes { assistanceCase { lat accuracyMetres } } } }',
+    );
+    expect(queue.nodes.slice(1)).toEqual([
+      { assistanceCase: { lat: 50.9375, accuracyMetres: 14 } },
+    ]);
+  });
+});
+
+test('legal advice reaches the legal desk, and without cover the agency is asked for an offer', async ({
+  page,
+  context,
+}) => {
+  await signIn(page);
+  await button(page, 'Legal advice').click();
+  await expect(row(page, 'Call lawyer hotline')).toBeVisible();
+  await row(page, 'Request a call back').click();
+  await field(page, 'Topic').fill('Mieterhöhung');
+  await field(page, 'Description').fill('Die Miete soll um 30 % steigen.');
+  await page.getByRole('radio', { name: 'At a time of my choice' }).check();
+  await page.getByLabel('Time', { exact: true }).fill('00:00');
+  await button(page, 'Send request').click();
+  await expect(shown(page, 'Choose a time that is still to come.')).toBeVisible();
+  await expectAccessible(page, 'help-legal-form');
+  await page.getByLabel('Day', { exact: true }).fill(DateTime.now().plus({ days: 2 }).toISODate());
+  await button(page, 'Send request').click();
+  await expect(shown(page, /Its ID is R-\d{6}/)).toBeVisible();
+
+  const desk = await openDesk(context, 'recht@lindenhof.example');
+  await openItem(desk, 'Mieterhöhung');
+  await expect(desk.getByText('Die Miete soll um 30 % steigen.')).toBeVisible();
+  await expectAccessible(desk, 'help-legal-desk');
+  await desk.keyboard.press('r');
+  await expect(desk.getByText('Request of Anna Lindner marked as called.')).toBeVisible();
+  await desk.close();
+  await button(page, 'Close').click();
+  await expect(shown(page, /^Called$/)).toBeVisible();
+  await expectAccessible(page, 'help-legal');
+
+  await page.close();
+  await context.clearCookies();
+  const other = await context.newPage();
+  await signIn(other, '10000002');
+  await button(other, 'Legal advice').click();
+  await expect(button(other, 'Contact agency')).toBeVisible();
+  await button(other, 'Buy cover').click();
+  await expectAccessible(other, 'help-legal-no-cover');
+  await button(other, 'Ask for an offer').click();
+  await expect(heading(other, 'Offer for legal-expenses cover')).toBeVisible();
+});
+
+test.describe('analytics', () => {
+  const received = [];
+  // Takes what Mixpanel's documented /track takes: a JSON list of events, from any origin.
+  const standIn = createServer(async (request, response) => {
+    const { method, url, headers } = request;
+    if (method === 'POST') received.push({ url, headers, events: await json(request) });
+    response.writeHead(200, {
+      'access-control-allow-origin': '*',
+      'access-control-allow-headers': 'content-type',
+    });
+    response.end('1');
+  });
+  test.beforeAll(() => once(standIn.listen(0, '127.0.0.1'), 'listening'));
+  test.afterAll(() => void standIn.close());
+  test.use({
+    demoData: {
+      prepare(folder) {
+        const analytics = { url: `http://127.0.0.1:${standIn.address().port}`, token: 'project' };
+        return writeFile(`${folder}/insurer.json`, JSON.stringify({ analytics }));
+      },
+    },
+  });
+
+  test('nothing is sent before consent or offline, and no name, number or product after it', async ({
+    page,
+    context,
+  }) => {
+    await signIn(page);
+    await openTab(page, 'Inbox');
+    await openTab(page, 'Profile');
+    await page.getByRole('switch', { name: /usage/i }).click();
+
+    await openTab(page, 'Contracts');
+    await row(page, 'KV-7300412').click();
+    await back(page);
+    await expect.poll(() => received.length).toBe(3);
+    await context.setOffline(true);
+    await expect(shown(page, 'You are offline')).toBeVisible();
+    await openTab(page, 'Home');
+    await context.setOffline(false);
+    await button(page, 'Service card').click();
+    await expect(heading(page, 'Service card')).toBeVisible();
+    await back(page);
+    await expect.poll(() => received.length).toBe(4);
+
+    const uuid = expect.stringMatching(/^[\da-f-]{36}$/);
+    const [{ properties: first }] = received[0].events;
+    expect(received.flatMap(({ events }) => events)).toEqual(
+      ['Contracts', 'Contract', 'Contracts', 'Home'].map((screen) => ({
+        event: 'screen_viewed',
+        properties: { screen, token: 'project', distinct_id: first.distinct_id, $insert_id: uuid },
+      })),
+    );
+    for (const { url, headers } of received) {
+      expect(url).toBe('/track?ip=0');
+      expect([headers.referer, headers.cookie, headers.authorization].filter(Boolean)).toEqual([]);
+    }
+  });
+});
