@@ -45,7 +45,8 @@ async function open(stored: StoredSignIn, accessToken?: string) {
   if (!vault || !(await restoreLock(stored))) return become({ status: 'unreadable' });
   useSignInUnavailable.setState(false, true);
   const { authorise, close } = createCredentials(stored, accessToken, () => {
-    void leave({ expired: true, refused: true });
+    const current = useSession.getState();
+    if ('close' in current && current.close === close) void leave({ expired: true, refused: true });
   });
   const client = createCustomerClient(authorise);
   become({ status: 'signedIn', customerId: stored.customerId, client, authorise, vault, close });

@@ -20,6 +20,7 @@ const fileQuery = graphql(
         customerNumber
         birthDate
         phone
+        readablePhone
         email
         activatedAt
         address {
@@ -68,7 +69,7 @@ export function CustomerFile({ customerId }: { customerId: string }) {
         facts={[
           [t('born'), birthDate && format.day(birthDate)],
           [t('address'), address],
-          [t('phone'), phone && <a href={`tel:${phone}`}>{phone}</a>],
+          [t('phone'), phone && <a href={`tel:${phone}`}>{customer.readablePhone ?? phone}</a>],
           [
             t('email'),
             email && (
