@@ -1,7 +1,8 @@
-import { hash } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { signInRules } from '@insurance/domain/access-rules';
 import { expect, test } from 'vitest';
 import { useApi } from '../harness.ts';
+import { mutation } from '../operations.ts';
 import { runSchedule } from './schedule.ts';
 
 const api = useApi();
@@ -9,9 +10,14 @@ const api = useApi();
 const schedules = Number(process.env.SCHEDULES ?? 15);
 const firstSeed = Number(process.env.FIRST_SEED ?? 1);
 
+const submitClaim = mutation('submitClaim', 'SubmitClaimInput', 'claim { id }');
+
 const stored = `
   with written as (
     select id, body as text from messages
+    union all select id, text from claim_events where step = 'ADD_INFORMATION'
+    union all select e.id, description from claims c
+      left join claim_events e on e.claim_id = c.id and step = 'SUBMIT'
   )
   select text, array(
     select name || ' ' || upload_hash from attachments a join files f on f.id = a.file_id
@@ -28,9 +34,13 @@ test(
     const tokens = { expired, valid: await api.customer() };
     const { me } = await tokens.valid('{ me { contracts { id kind } threads { nodes { id } } } }');
     const contractId = me.contracts.find(({ kind }) => kind === 'HOME').id;
+    const occurredAt = new Date(Date.now() - 3_600_000).toISOString();
+    let claimId;
     const inputs = {
       message: (body) => ({ threadId: me.threads.nodes[0].id, subject: null, body }),
       document: (note) => ({ category: 'PROOF', contractId, note }),
+      claim: (description) => ({ contractId, occurredAt, place: 'Köln', description }),
+      information: (text) => ({ claimId, text }),
     };
     // What the nightly sweep does to a job that has waited 45 days.
     const sweep = () => api.sql('delete from files where unattached_since is not null');
@@ -39,6 +49,12 @@ test(
     for (let seed = firstSeed; seed < firstSeed + schedules; seed++) {
       await api.sql('delete from rate_limits');
       if (seed % 100 === 0) tokens.valid = await api.customer();
+      // A claim takes only so many additions.
+      claimId = randomUUID();
+      await submitClaim(tokens.valid, {
+        id: claimId,
+        ...inputs.claim('A claim to add things to.'),
+      });
       const world = { url: api.url, tokens, inputs, sweep, seen };
       const { items, phone } = await runSchedule(seed, world);
 

@@ -108,5 +108,6 @@ export async function runSchedule(seed, { url, tokens, inputs, sweep, seen }) {
       await phone.pending.splice(Math.floor(random() * phone.pending.length), 1)[0].run();
     } else if (phone.online && !act() && !passTime()) return { items, phone };
   }
-  throw new Error(`Schedule ${seed} does not come to an end`);
+  const left = JSON.stringify(phone.outbox.state.getState().jobs.filter(({ result }) => !result));
+  throw new Error(`Schedule ${seed} does not come to an end: ${left}`);
 }

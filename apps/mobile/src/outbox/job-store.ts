@@ -43,9 +43,12 @@ export function createJobStore(storage: Storage) {
   const removeFile = (file: LocalFile) => succeeds(storage.removeFile(storedName(file)));
 
   async function clearAway({ id, files, draft }: Stored) {
-    if (draft) await storage.set(draft.key, draft.value);
-    else for (const file of files) await removeFile(file);
-    await succeeds(storage.remove(prefix + id));
+    if (!draft) for (const file of files) await removeFile(file);
+    // With no write between them, or a later start could bring back a draft that has been sent.
+    await Promise.all([
+      draft && storage.set(draft.key, draft.value),
+      succeeds(storage.remove(prefix + id)),
+    ]);
   }
 
   async function finish(job: Job) {

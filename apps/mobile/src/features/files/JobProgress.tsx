@@ -19,6 +19,7 @@ import { RowGroup } from '../../ui/Card';
 import { useProblemTexts } from '../../ui/forms/texts';
 import { Notice } from '../../ui/Notice';
 import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { FileRow } from './FileRow';
 import { useOpenFile } from './open-file';
 import { percent, ProgressBar } from './ProgressBar';
@@ -57,7 +58,7 @@ function QueuedFile({ job, file, canRemove }: { job: Job; file: JobFile; canRemo
   );
 }
 
-function Status({ job }: { job: Job }) {
+function Status({ job, compact }: Pick<Props, 'job' | 'compact'>) {
   const t = useFileTexts();
   const problems = useProblemTexts();
   const online = useOnline();
@@ -69,13 +70,16 @@ function Status({ job }: { job: Job }) {
     const cause = problem ? problems(toProblemCode(problem.code)) : t('fileRefused');
     return <Notice tone="danger" text={t('refused', { cause })} />;
   }
-  if (!online) {
-    return (
-      <Notice tone="warning" glyph={Clock} text={t(lasting ? 'waitingForNetwork' : 'keepOpen')} />
-    );
-  }
-  if (status === 'retrying') return <Notice tone="warning" text={t('retrying')} />;
-  return <Notice tone="neutral" glyph={Clock} text={t('sending')} />;
+  const whenOnline = status === 'retrying' ? 'retrying' : 'sending';
+  const whenOffline = lasting ? 'waitingForNetwork' : 'keepOpen';
+  const text = t(online ? whenOnline : whenOffline);
+  const tone = online && status !== 'retrying' ? 'neutral' : 'warning';
+  if (!compact) return <Notice tone={tone} glyph={Clock} text={text} />;
+  return (
+    <Text role="status" size="small" colour={`${tone}Text`} style={{ textAlign: 'right' }}>
+      {text}
+    </Text>
+  );
 }
 
 interface Props {
@@ -84,10 +88,12 @@ interface Props {
   onEdit?: () => unknown;
   /** For a job that makes no sense without a file. */
   needsFile?: boolean;
+  /** For a message in its thread. */
+  compact?: boolean;
 }
 
 /** A job in the outbox: whether it has left, each of its files, and what can be done about it. */
-export function JobProgress({ job, onEdit, needsFile }: Props) {
+export function JobProgress({ job, onEdit, needsFile, compact }: Props) {
   const t = useFileTexts();
   const outbox = useOutbox();
   const online = useOnline();
@@ -109,20 +115,32 @@ export function JobProgress({ job, onEdit, needsFile }: Props) {
       {job.files.length > 0 && status === 'sending' && (
         <ProgressBar label={t('progress')} share={jobProgress(job)} />
       )}
-      <Status job={job} />
+      <Status job={job} compact={compact} />
       {isAsking && canChange ? (
         <Notice tone="warning" text={t('discardQuestion')}>
           <Button kind="secondary" label={t('discardNow')} onPress={() => outbox.discard(job.id)} />
           <Button kind="quiet" label={t('keep')} onPress={() => setAsking(false)} />
         </Notice>
       ) : (
-        <Row gap="s" wrap>
+        <Row gap="s" wrap style={compact && { justifyContent: 'flex-end' }}>
           {hasFailed && online && (
-            <Button kind="secondary" grow label={t('retry')} onPress={() => outbox.retry(job.id)} />
+            <Button
+              kind="secondary"
+              grow={!compact}
+              label={t('retry')}
+              onPress={() => outbox.retry(job.id)}
+            />
           )}
-          {canChange && onEdit && <Button kind="quiet" grow label={t('edit')} onPress={onEdit} />}
+          {canChange && onEdit && (
+            <Button kind="quiet" grow={!compact} label={t('edit')} onPress={onEdit} />
+          )}
           {canChange && (
-            <Button kind="quiet" grow label={t('discard')} onPress={() => setAsking(true)} />
+            <Button
+              kind="quiet"
+              grow={!compact}
+              label={t('discard')}
+              onPress={() => setAsking(true)}
+            />
           )}
         </Row>
       )}

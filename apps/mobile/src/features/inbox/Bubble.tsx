@@ -64,7 +64,7 @@ export function UnsentBubble({ outgoing, onEdit }: { outgoing: Outgoing; onEdit:
   return (
     <Stack gap="xs" style={styles.right}>
       <Words text={outgoing.text} look="unsent" />
-      <JobProgress job={outgoing.job} needsFile={outgoing.needsFile} onEdit={onEdit} />
+      <JobProgress compact job={outgoing.job} needsFile={outgoing.needsFile} onEdit={onEdit} />
     </Stack>
   );
 }

@@ -86,6 +86,7 @@ export function Composer({ threadId }: { threadId: string }) {
 const useStyles = makeStyles((palette) => ({
   bar: {
     maxHeight: '70%',
+    flexShrink: 1,
     paddingTop: space.xs,
     paddingBottom: space.m,
     borderTopWidth: 1,

@@ -1,6 +1,7 @@
 import { sendDocumentForm } from '@insurance/domain/document-forms';
 import { documentCategories } from '@insurance/domain/document-rules';
 import { maxFiles } from '@insurance/domain/file-rules';
+import { subjectFrom } from '@insurance/domain/inbox-rules';
 import { track } from '../../analytics';
 import { useSync } from '../../api/sync';
 import type { ScreenProps } from '../../routes';
@@ -20,22 +21,26 @@ export function SendDocumentScreen({ navigation }: ScreenProps<'SendDocument'>) 
   const t = useInboxTexts();
   const customer = useSync().data;
   const nameOf = useContractName();
-  const form = useOutboxForm({
-    place: places.document,
-    schema: sendDocumentForm,
-    blank: { category: 'PROOF', contractId: '', note: '' },
-    kind: documentJob,
-    toInput: ({ category, contractId, note }) => ({ category, contractId, note }),
-    onQueued(id) {
-      track('document_sent');
-      navigation.replace('Outgoing', { id });
-    },
-  });
   const contracts = (customer?.contracts ?? []).map((contract) => ({
     value: contract.id,
     label: nameOf(contract),
     hint: [contract.number, contract.insuredObject].filter(Boolean).join(' · '),
   }));
+  const form = useOutboxForm({
+    place: places.document,
+    schema: sendDocumentForm,
+    blank: { category: 'PROOF', contractId: '', note: '' },
+    kind: documentJob,
+    toInput({ category, contractId, note }) {
+      const about = contracts.find(({ value }) => value === contractId)?.label;
+      const subject = subjectFrom(about ? `${t(category)}: ${about}` : t(category));
+      return { category, contractId, note, subject };
+    },
+    onQueued(id) {
+      track('document_sent');
+      navigation.replace('Outgoing', { id });
+    },
+  });
 
   return (
     <Screen title={t('sendDocument')}>

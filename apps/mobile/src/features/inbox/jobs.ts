@@ -46,6 +46,7 @@ interface MessageInput {
 interface DocumentInput {
   category: DocumentCategory;
   contractId: string | null;
+  subject: string;
   note: string | null;
 }
 

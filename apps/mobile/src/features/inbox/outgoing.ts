@@ -15,15 +15,19 @@ export function useOutgoing() {
     job,
     isDocument: true,
     threadId: undefined,
-    subject: null,
+    subject: job.input.subject,
     text: job.input.note ?? '',
   }));
   return [...messages, ...documents]
     .map(({ subject, ...item }) => {
       const names = item.job.files.map(({ name }) => name).join(', ');
-      const summary = item.isDocument ? names : item.text || names;
       const needsFile = item.isDocument || item.text === '';
-      return { ...item, needsFile, id: item.job.id, title: subject ?? subjectFrom(summary) };
+      return {
+        ...item,
+        needsFile,
+        id: item.job.id,
+        title: subject ?? subjectFrom(item.text || names),
+      };
     })
     .sort((one, other) => one.job.createdAt.localeCompare(other.job.createdAt));
 }

@@ -57,9 +57,9 @@ export function useOutboxForm<Values extends object, Output, Input>(
   }
 
   const typed = useWatch({ control });
-  const save = useEffectEvent((values: object) => {
-    const isBlank = Object.entries(values).every(
-      ([name, value]) => JSON.stringify(value) === JSON.stringify(blank[name as keyof Values]),
+  const save = useEffectEvent((values: Record<string, unknown>) => {
+    const isBlank = Object.entries(blank).every(
+      ([name, value]) => JSON.stringify(value) === JSON.stringify(values[name]),
     );
     void (isBlank ? draft.discard() : draft.save(values));
   });
