@@ -45,6 +45,7 @@ test('check 4, offline claim: it is a draft, then queued, and submitted once bac
 
   await day(page).fill('2099-01-01');
   await field(page, 'Description').fill('Zu kurz');
+  await field(page, 'Description').blur();
   await next(page);
   await expect(page.getByRole('alert')).toHaveText([/future/, /fill this in/, /at least 20/]);
   await expect(day(page)).toBeFocused();
@@ -170,7 +171,10 @@ test('check 6, information request: the answer shows as done, and the clerk deci
 }) => {
   const [{ number }] = await claimsOnServer(demo);
   const [, ...pictures] = await eachAcceptedType();
-  const files = [{ name: 'Kaufbeleg Möbelhaus (2).pdf', content: letterPdf('Sofa') }, ...pictures];
+  const files = [
+    { name: 'Kaufbeleg Möbelhaus (2).pdf', content: Buffer.from(letterPdf('Sofa')) },
+    ...pictures,
+  ];
   await signIn(page);
   await row(page, /Information requested.*your turn/).scrollIntoViewIfNeeded();
   await expectAccessible(page, 'app-home-claim');

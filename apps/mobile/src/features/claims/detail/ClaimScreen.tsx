@@ -31,6 +31,7 @@ function Standing({ claim }: { claim: ClaimSummary }) {
   const words = useClaimWords();
   return (
     <Stack gap="m">
+      <Text strong>{words.name(claim)}</Text>
       <Row gap="m" wrap>
         <Chip label={words.state(claim)} tone={claimStateTones[claim.state]} />
         <Text colour="muted" figures selectable>
@@ -105,14 +106,13 @@ function Details({ claim }: { claim: Claim }) {
 
 export function ClaimScreen({ route }: ScreenProps<'Claim'>) {
   const t = useDetailTexts();
-  const words = useClaimWords();
   const { query, claim } = useClaim(route.params.id);
   // The sync knows enough to add to a claim that was never opened, without a network too.
   const synced = useSync().data?.claims.nodes.find(({ id }) => id === route.params.id);
   const summary = claim ?? synced;
 
   return (
-    <Screen title={summary ? words.name(summary) : t('claim')} windowTitle={t('claim')}>
+    <Screen title={t('claim')}>
       {summary && <Standing claim={summary} />}
       {claim && <Requests claim={claim} />}
       {summary && <Additions claim={summary} arrived={claim?.events} />}

@@ -2,7 +2,7 @@ import { defineTexts } from '../../../language/define-texts';
 
 export const useDetailTexts = defineTexts('claimDetail', {
   en: {
-    claim: 'Claim',
+    claim: 'Your claim',
     gone: 'We cannot find this claim',
     goneBody: 'All your claims are listed under Claims.',
     SUBMITTED: 'It is your agency’s turn. It has your claim and will look at it next.',
@@ -16,7 +16,6 @@ export const useDetailTexts = defineTexts('claimDetail', {
     write: 'Write to your agency',
     timeline: 'Timeline',
     details: 'Details',
-    number: 'Claim number',
     contract: 'Contract',
     when: 'When',
     where: 'Where',
@@ -34,7 +33,7 @@ export const useDetailTexts = defineTexts('claimDetail', {
     discard: 'Discard this addition',
   },
   de: {
-    claim: 'Schaden',
+    claim: 'Ihr Schaden',
     gone: 'Diesen Schaden finden wir nicht',
     goneBody: 'Alle Ihre Meldungen stehen unter „Schäden“.',
     SUBMITTED: 'Ihre Agentur ist am Zug. Sie hat Ihre Meldung und sieht sie sich als Nächstes an.',
@@ -49,7 +48,6 @@ export const useDetailTexts = defineTexts('claimDetail', {
     write: 'Agentur schreiben',
     timeline: 'Verlauf',
     details: 'Angaben',
-    number: 'Schadennummer',
     contract: 'Vertrag',
     when: 'Wann',
     where: 'Wo',
