@@ -1,6 +1,5 @@
 import { createReadStream } from 'node:fs';
 import { open } from 'node:fs/promises';
-import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import type { StoredMime } from '@insurance/domain/file-rules';
 import { fileTypeFromFile } from 'file-type';
@@ -10,7 +9,7 @@ import type { Received } from './receive.ts';
 interface Content {
   mime: StoredMime;
   sizeBytes: number;
-  open: () => Readable | Uint8Array;
+  path: string;
 }
 
 const tailBytes = 64 * 1024;
@@ -24,7 +23,7 @@ async function wholePdf({ path, sizeBytes }: Received): Promise<Content> {
   const tail = await text(createReadStream(path, { start, encoding: 'latin1' }));
   const marker = tail.lastIndexOf('%%EOF');
   if (marker < 0 || /\d\s+obj\b/.test(tail.slice(marker))) throw refusal('FILE_DAMAGED', 'file');
-  return { mime: 'application/pdf', sizeBytes, open: () => createReadStream(path) };
+  return { mime: 'application/pdf', sizeBytes, path };
 }
 
 const maxHeicBoxes = 100;
@@ -56,6 +55,5 @@ export async function contentToStore(upload: Received): Promise<Content> {
   if (ext === 'heic') await checkHeicIsWhole(upload);
   // Loaded on first use: the image library would add to the start of every command.
   const { redraw } = await import('./photos.ts');
-  const { mime, bytes } = await redraw(upload.path, ext === 'apng' ? 'png' : ext);
-  return { mime, sizeBytes: bytes.length, open: () => bytes };
+  return redraw(upload.path, ext === 'apng' ? 'png' : ext);
 }

@@ -10,7 +10,7 @@ import type { HeicPixels, HeicTask } from './heic-worker.ts';
 sharp.cache(false);
 
 // These bound the memory in use, and leave threads of Node's pool free for files and passwords.
-const inTurn = pLimit(2);
+const inTurn = pLimit(1);
 const heicInTurn = pLimit(1);
 const heicTimeoutMs = 120_000;
 
@@ -19,14 +19,21 @@ function damaged(): never {
 }
 
 /** sharp writes no metadata unless asked to, which is what removes the GPS position. */
-const fitted = (image: Sharp) =>
-  image
+async function draw(image: Sharp, path: string) {
+  const { size } = await image
     .autoOrient()
-    .resize(fileRules.maxEdge, fileRules.maxEdge, { fit: 'inside', withoutEnlargement: true });
+    .resize(fileRules.maxEdge, fileRules.maxEdge, { fit: 'inside', withoutEnlargement: true })
+    .toFile(path)
+    .catch((error: unknown) => {
+      // sharp's errors have no codes, and a full disk is no fault of the picture.
+      if (/write|space left/i.test(String(error))) throw error;
+      return damaged();
+    });
+  return { path, sizeBytes: size };
+}
 
 // The optimal Huffman table saves a few percent, but needs the whole picture in memory.
-const asJpeg = (image: Sharp) =>
-  fitted(image).jpeg({ quality: 85, optimiseCoding: false }).toBuffer().catch(damaged);
+const asJpeg = (image: Sharp) => image.jpeg({ quality: 85, optimiseCoding: false });
 
 /** A worker serves one photo, because the decoder's memory only ever grows. */
 async function decodeHeic(task: HeicTask) {
@@ -45,7 +52,7 @@ async function decodeHeic(task: HeicTask) {
   }
 }
 
-/** The picture upright, within the size limit and without metadata, in a form that browsers show. */
+/** Writes a copy beside the picture: upright, within the size limit, and fit for any browser. */
 export async function redraw(path: string, type: 'jpg' | 'png' | 'heic') {
   // Some phones write JPEGs that draw a warning from the decoder and are fine all the same.
   const image = sharp(path, { failOn: 'error', limitInputPixels: false });
@@ -53,12 +60,10 @@ export async function redraw(path: string, type: 'jpg' | 'png' | 'heic') {
   const maxPixels = (type === 'heic' ? fileRules.maxHeicMegapixels : fileRules.maxMegapixels) * 1e6;
   if (width * height > maxPixels) throw refusal('IMAGE_TOO_LARGE', 'file');
 
-  if (type === 'png') {
-    const bytes = await inTurn(() => fitted(image).png().toBuffer().catch(damaged));
-    return { mime: 'image/png', bytes } as const;
-  }
-  const bytes = await (type === 'heic'
-    ? heicInTurn(async () => asJpeg(await decodeHeic({ path, index: pagePrimary, maxPixels })))
-    : inTurn(() => asJpeg(image)));
-  return { mime: 'image/jpeg', bytes } as const;
+  const target = `${path}-redrawn`;
+  const heic = { path, index: pagePrimary, maxPixels };
+  const drawn = await (type === 'heic'
+    ? heicInTurn(async () => draw(asJpeg(await decodeHeic(heic)), target))
+    : inTurn(() => draw(type === 'png' ? image.png() : asJpeg(image), target)));
+  return { ...drawn, mime: type === 'png' ? 'image/png' : 'image/jpeg' } as const;
 }

@@ -8,6 +8,7 @@ import type {} from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { parseInput, Refusal, refusal } from '../../refusal.ts';
+import { spend } from './spent-bytes.ts';
 
 /** Room for the fields and the multipart framing. */
 const envelopeBytes = 64 * 1024;
@@ -25,7 +26,7 @@ async function spool(content: Readable, path: string) {
         sizeBytes += chunk.length;
         if (sizeBytes > fileRules.maxBytes) throw refusal('FILE_TOO_LARGE', 'file');
         hash.update(chunk);
-        yield chunk;
+        yield spend(chunk);
       }
     },
     createWriteStream(path, { mode: 0o600 }),

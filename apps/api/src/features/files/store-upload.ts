@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { storedName } from '@insurance/domain/file-names';
 import { fileRules, storedEndings } from '@insurance/domain/file-rules';
 import { sql } from 'kysely';
@@ -10,6 +11,7 @@ import type { Services } from '../../services.ts';
 import { contentToStore } from './content.ts';
 import { storedFile } from './queries.ts';
 import type { Received } from './receive.ts';
+import { spend } from './spent-bytes.ts';
 
 /** A customer, or a clerk with a ticket for that customer. */
 export type Uploader = Extract<Actor, { role: 'customer' | 'link' }>;
@@ -31,9 +33,9 @@ async function checkRoom({ db }: Transaction, customerId: string) {
 async function storeNew({ files, database }: Services, uploader: Uploader, upload: Received) {
   const { customerId } = uploader;
   const source = uploader.role === 'customer' ? 'CUSTOMER' : 'INSURER';
-  const { mime, sizeBytes, open } = await contentToStore(upload);
+  const { mime, sizeBytes, path } = await contentToStore(upload);
   const key = `uploads/${customerId}/${randomUUID()}.${storedEndings[mime][0]}`;
-  await files.put(key, open());
+  await files.put(key, createReadStream(path).map(spend));
 
   try {
     const isFirst = await database.transaction(uploader, async (tx) => {
