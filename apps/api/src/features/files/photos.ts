@@ -25,8 +25,8 @@ async function draw(image: Sharp, path: string) {
     .resize(fileRules.maxEdge, fileRules.maxEdge, { fit: 'inside', withoutEnlargement: true })
     .toFile(path)
     .catch((error: unknown) => {
-      // sharp's errors have no codes, and a full disk is no fault of the picture.
-      if (/write|space left/i.test(String(error))) throw error;
+      // sharp's errors have no codes, and a full or failing disk is no fault of the picture.
+      if (/No space left|quota exceeded|Input\/output error/.test(String(error))) throw error;
       return damaged();
     });
   return { path, sizeBytes: size };

@@ -63,5 +63,5 @@ export async function receive(request: FastifyRequest, path: string) {
   const { id, name } = parseInput(fieldsSchema, Object.fromEntries(fields));
   if (!file) throw refusal('REQUIRED', 'file');
   if (file.sizeBytes === 0) throw refusal('FILE_EMPTY', 'file');
-  return { ...file, id, name: name || file.name || '' };
+  return { ...file, id, name: [name, file.name].find(Boolean) ?? '' };
 }

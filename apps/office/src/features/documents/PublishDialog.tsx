@@ -49,14 +49,15 @@ function PublishForm({ file: { id, customerId, name }, onClose }: PublishProps) 
     const { data: form } = publishDocumentForm.safeParse(values);
     if (!form) {
       setSetback('titleNeeded');
-      return titleField.current?.focus();
+      titleField.current?.focus();
+      return;
     }
     setPending(true);
     const { data } = await write(publishMutation, { input: { id, customerId, ...form } });
     setPending(false);
     const [problem] = data?.publishDocument.problems ?? [];
-    if (data && !problem) return onClose(true);
-    setSetback(problem?.code === 'ID_REUSED' ? 'publishedBefore' : 'notPublished');
+    if (data && !problem) onClose(true);
+    else setSetback(problem?.code === 'ID_REUSED' ? 'publishedBefore' : 'notPublished');
   }
 
   return (

@@ -49,7 +49,7 @@ export function PdfView(props: { url: string; name: string; onBroke: () => void 
         import('./pdfjs.ts'),
         fetch(url, { signal }),
       ]);
-      if (!response.ok) return broke();
+      if (!response.ok) throw new Error(`HTTP ${response.status}`);
       const bytes = await response.arrayBuffer();
       if (container.current && !signal.aborted) showPdf(container.current, bytes, signal, setState);
     }
