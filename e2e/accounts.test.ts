@@ -65,6 +65,7 @@ test.describe('on a host name, which WebAuthn needs', () => {
     await away(page, 6);
     await expect(shown(page, 'That did not work')).toBeVisible();
     expect(await page.locator('body').ariaSnapshot()).not.toMatch(/Current password|Lindner/);
+    await expect(row(page, '112')).toBeVisible();
     await expectAccessible(page, 'app-lock');
     await recognise(true);
     await button(page, 'Unlock').click();

@@ -14,6 +14,7 @@ import { Notice } from '../../ui/Notice';
 import { Frame, ScreenTitle, Scroll } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { EmergencyHelp } from '../assistance';
 import { useLockTexts } from './texts';
 
 export function LockScreen({ navigation }: ScreenProps<'Lock'>) {
@@ -58,6 +59,7 @@ export function LockScreen({ navigation }: ScreenProps<'Lock'>) {
             onPress={() => navigation.navigate('Unlock')}
           />
         </Stack>
+        <EmergencyHelp />
       </Scroll>
     </Frame>
   );
