@@ -259,11 +259,11 @@ test.describe('analytics', () => {
     });
     response.end('1');
   });
-  test.beforeAll(() => once(standIn.listen(0, '127.0.0.1'), 'listening'));
-  test.afterAll(() => void standIn.close());
+  test.afterEach(() => void standIn.close());
   test.use({
     demoData: {
-      prepare(folder) {
+      async prepare(folder) {
+        await once(standIn.listen(0, '127.0.0.1'), 'listening');
         const analytics = { url: `http://127.0.0.1:${standIn.address().port}`, token: 'project' };
         return writeFile(`${folder}/insurer.json`, JSON.stringify({ analytics }));
       },

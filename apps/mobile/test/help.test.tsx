@@ -1,9 +1,12 @@
-import { signInClerk } from '@insurance/test-support/clients';
-import { screen, waitFor } from '@testing-library/react-native';
+import { demoPassword, signInClerk } from '@insurance/test-support/clients';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { setOnline } from '../src/api/transport';
+import { installAppState } from './fakes/app-state';
+import { sensor } from './fakes/biometrics';
 import { gps } from './fakes/location';
-import { expectText, launch, press, signIn, type, usePhone } from './phone';
+import { keychain } from './fakes/secure-store';
+import { expectText, launch, openTab, press, signIn, type, usePhone } from './phone';
 
 const demo = usePhone();
 const realFetch = fetch;
@@ -19,7 +22,7 @@ beforeEach(() => {
 
 async function openRequest() {
   await signIn();
-  await press(/^Accident\/Breakdown/);
+  await press(/^Accident\W+Breakdown/);
   await press(/^Request breakdown help/);
 }
 
@@ -39,6 +42,29 @@ test('a phone that has never been online calls 112 and the hotline from Welcome'
   expect(Linking.openURL.mock.calls).toEqual([['tel:112'], ['tel:+492214710111']]);
   await press('Accident checklist');
   await expectText(/^Set up the warning triangle/);
+});
+
+test('offline, the hotline is on the lock screen, and there when the keychain does not answer', async () => {
+  installAppState();
+  sensor.reset();
+  await signIn();
+  await openTab('Profile');
+  await press(/^Biometric lock/, 'switch');
+  await type('Password', demoPassword);
+  await press('Turn on');
+  await screen.findByRole('switch', { name: /^Biometric lock/, checked: true });
+  sensor.answer = 'cancel';
+  goOffline();
+  Linking.openURL.mockClear();
+
+  await launch();
+  await expectText('The app is locked');
+  await press(/^Call assistance/);
+  keychain.locked = true;
+  await launch();
+  await screen.findByRole('button', { name: 'Try again' });
+  await press(/^Call assistance/);
+  expect(Linking.openURL.mock.calls).toEqual([['tel:+492214710111'], ['tel:+492214710111']]);
 });
 
 test('check 7, offline service card: the QR code and the cache date show', async () => {
@@ -79,6 +105,6 @@ test('location switched off, then on without a fix, then with one that goes out 
   await press('Look for my position again');
   await expectText('50.93750, 6.96030 (within 9 m)');
   await press('Send request');
-  await waitFor(() => expect(screen.getByText('Request received.')).toBeOnTheScreen());
+  await expectText('Request received.');
   expect(await latestCase()).toMatchObject({ lat: 50.9375, lng: 6.9603, accuracyMetres: 9 });
 });

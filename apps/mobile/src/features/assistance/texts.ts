@@ -4,7 +4,8 @@ import { defineTexts } from '../../language/define-texts';
 export const useAssistanceTexts = defineTexts('assistance', {
   en: {
     ...roadProblemNames.en,
-    title: 'Accident/Breakdown',
+    // Under large text, a browser breaks the line after a slash only where it is told that it may.
+    title: 'Accident/\u200BBreakdown',
     homeHint: 'Help at the roadside, day and night',
     emergency: 'Accident or breakdown?',
     hurt: 'Is anyone hurt?',

@@ -1,4 +1,4 @@
 export { ContractDocuments } from './ContractDocuments';
-export { DocumentsLink } from './DocumentsLink';
+export { UnreadDocuments } from './UnreadDocuments';
 export { useKeptDocuments } from './use-kept-documents';
 export { useShowFile } from './viewer/local-files';

@@ -8,13 +8,12 @@ import { IconTile } from '../../ui/Icon';
 import { Mark } from '../../ui/Mark';
 import { Frame, ScreenTitle, Scroll } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
-import { Loaded } from '../../ui/states';
+import { QueryStatus } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { OpenClaims } from '../claims';
 import { SignInUnavailable } from '../access';
 import { RoadHelpLink } from '../assistance';
 import { ContractRow } from '../contracts';
-import { DocumentsLink } from '../documents';
 import { AgencyCard } from './AgencyCard';
 import { useHomeTexts } from './texts';
 import { Tiles } from './Tiles';
@@ -63,6 +62,7 @@ export function HomeScreen() {
   const t = useHomeTexts();
   const sync = useSync();
   const insurer = useInsurer();
+  const customer = sync.data;
   return (
     <Frame inTabs>
       <Scroll>
@@ -74,23 +74,26 @@ export function HomeScreen() {
             </Text>
           </Row>
           <ScreenTitle size="title" windowTitle={t('home')}>
-            {sync.data ? t('greeting', { name: sync.data.name }) : t('home')}
+            {customer ? t('greeting', { name: customer.name }) : t('home')}
           </ScreenTitle>
           <SignInUnavailable />
         </Stack>
-        <RoadHelpLink />
-        <Loaded query={sync}>
-          {(customer) => (
-            <>
-              <UnreadLink count={customer.unreadMessages} />
-              <Tiles />
-              <OpenClaims claims={customer.claims.nodes} />
-              <DocumentsLink />
-              <AgencyCard agency={customer.agency} />
-              <FirstContracts contracts={customer.contracts} />
-            </>
-          )}
-        </Loaded>
+        {/* The tiles wait for no sync: help and the saved service card open without one. */}
+        <Stack gap="m">
+          <RoadHelpLink />
+          {customer && <QueryStatus query={sync} />}
+          {customer && <UnreadLink count={customer.unreadMessages} />}
+          <Tiles />
+        </Stack>
+        {customer ? (
+          <>
+            <OpenClaims claims={customer.claims.nodes} />
+            <AgencyCard agency={customer.agency} />
+            <FirstContracts contracts={customer.contracts} />
+          </>
+        ) : (
+          <QueryStatus query={sync} />
+        )}
       </Scroll>
     </Frame>
   );

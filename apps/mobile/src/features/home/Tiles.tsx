@@ -1,8 +1,10 @@
 import { radii, space } from '@insurance/tokens';
 import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Scale from 'lucide-react-native/icons/scale';
+import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { scaled } from '../../device/font-scale';
 import type { Routes } from '../../routes';
@@ -10,6 +12,7 @@ import { Icon, type Glyph } from '../../ui/Icon';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
+import { UnreadDocuments } from '../documents';
 import { useHomeTexts } from './texts';
 
 type PlainRoute = {
@@ -20,6 +23,7 @@ interface Tile {
   to: PlainRoute;
   glyph: Glyph;
   label: Parameters<ReturnType<typeof useHomeTexts>>[0];
+  badge?: ReactNode;
 }
 
 const tiles: Tile[] = [
@@ -30,6 +34,7 @@ const tiles: Tile[] = [
   // New cover
 
   // Documents
+  { to: 'Documents', glyph: FolderOpen, label: 'documents', badge: <UnreadDocuments /> },
   { to: 'SendDocument', glyph: FileUp, label: 'sendDocument' },
 
   // Money
@@ -41,7 +46,7 @@ export function Tiles() {
   const navigation = useNavigation();
   return (
     <Row wrap gap="m" style={styles.grid}>
-      {tiles.map(({ to, glyph, label }) => (
+      {tiles.map(({ to, glyph, label, badge }) => (
         <Pressable
           key={to}
           role="button"
@@ -50,6 +55,7 @@ export function Tiles() {
         >
           <Icon glyph={glyph} colour="brand" size={26} />
           <Text strong>{t(label)}</Text>
+          {badge && <Row>{badge}</Row>}
         </Pressable>
       ))}
     </Row>

@@ -66,7 +66,9 @@ function PersonsCard({ card, cachedAt }: { card: ServiceCard; cachedAt: string }
             {card.cover.map((line, index) => (
               <Row key={index} gap="m">
                 <Icon glyph={Check} colour="brand" />
-                <Text>{line}</Text>
+                <Stack fill>
+                  <Text>{line}</Text>
+                </Stack>
               </Row>
             ))}
           </Card>
