@@ -34,6 +34,7 @@ export type Routes = {
   Documents: undefined;
   /** For a file that is not on the server, use `useShowFile` of the documents feature. */
   Viewer: { kind: 'document' | 'attachment' | 'local'; id: string };
+  AccidentStatement: undefined;
   Claim: { id: string };
   NewClaim: { contractId?: string; draftId?: string } | undefined;
   AddInformation: { claimId: string };

@@ -1,5 +1,6 @@
 // Screens that the first paint does not need. In a browser they are one script, fetched afterwards,
 // and the form libraries with them.
+export { AccidentStatementScreen } from '../features/accident-statement/AccidentStatementScreen';
 export { ActivateScreen } from '../features/access/ActivateScreen';
 export { ChangePasswordScreen } from '../features/access/ChangePasswordScreen';
 export { DevicesScreen } from '../features/access/DevicesScreen';

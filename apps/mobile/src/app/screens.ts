@@ -47,6 +47,11 @@ export const signedInScreens: StackScreen[] = [
   { name: 'ServiceCard', path: 'service-card', component: later('ServiceCardScreen') },
   { name: 'Legal', path: 'legal', component: later('LegalScreen') },
   { name: 'LegalRequest', path: 'legal/request', component: later('LegalRequestScreen') },
+  {
+    name: 'AccidentStatement',
+    path: 'accident-statement',
+    component: later('AccidentStatementScreen'),
+  },
   { name: 'Contract', path: 'contracts/:id', component: later('ContractScreen') },
   { name: 'Documents', path: 'documents', component: later('DocumentsScreen') },
   { name: 'Viewer', path: 'view/:kind/:id', component: later('ViewerScreen') },

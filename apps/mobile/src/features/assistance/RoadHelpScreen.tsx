@@ -9,6 +9,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { StatementLink } from '../accident-statement';
 import { AssistanceCall, EmergencyCall } from './Calls';
 import { CaseRows } from './CaseRows';
 import { Checklist } from './Checklist';
@@ -52,6 +53,7 @@ export function RoadHelpScreen({ navigation }: ScreenProps<'RoadHelp'>) {
       </Section>
       <Section title={t('afterwards')}>
         <RowGroup>
+          <StatementLink />
           <StartClaimRow
             contractId={vehicles?.length === 1 ? vehicles[0]?.id : undefined}
             position={search.position}

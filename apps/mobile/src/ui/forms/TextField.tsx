@@ -15,6 +15,7 @@ const kinds = {
   login: { ...verbatim, autoComplete: 'username', inputMode: 'email' },
   customerNumber: { ...verbatim, autoComplete: 'username', autoCapitalize: 'characters' },
   code: { ...verbatim, autoComplete: 'one-time-code', autoCapitalize: 'characters' },
+  reference: { ...verbatim, autoComplete: 'off', autoCapitalize: 'characters' },
   iban: { ...verbatim, autoComplete: 'off', autoCapitalize: 'characters' },
   postcode: { ...verbatim, autoComplete: 'postal-code', keyboardType: 'numbers-and-punctuation' },
   street: { autoCorrect: false, autoComplete: 'street-address' },

@@ -1,0 +1,5 @@
+declare module '*.ttf' {
+  /** Metro's handle for the file. */
+  const asset: number;
+  export default asset;
+}

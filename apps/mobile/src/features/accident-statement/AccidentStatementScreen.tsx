@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useVault } from '../../storage/use-vault';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { Introduction } from './Introduction';
+import { useStatementTexts } from './screen-texts';
+import { Signed } from './Signed';
+import { isComplete } from './statement';
+import { CurrentStep } from './steps/CurrentStep';
+import { steps, useStoredStatement } from './stored-statement';
+import { useFormWords } from './texts';
+
+function Delete({ onDelete }: { onDelete: () => unknown }) {
+  const t = useStatementTexts();
+  const [asking, setAsking] = useState(false);
+  if (!asking) return <Button kind="quiet" label={t('remove')} onPress={() => setAsking(true)} />;
+  return (
+    <Notice tone="warning" text={t('removeSure')}>
+      <Row gap="s" wrap>
+        <Button kind="secondary" grow label={t('removeYes')} onPress={onDelete} />
+        <Button kind="secondary" grow label={t('removeNo')} onPress={() => setAsking(false)} />
+      </Row>
+    </Notice>
+  );
+}
+
+export function AccidentStatementScreen() {
+  const t = useStatementTexts();
+  const words = useFormWords();
+  const { value: progress, save, discard, saveFailed } = useStoredStatement();
+  const isKept = useVault().lasting && !saveFailed;
+  const warning = !isKept && <Notice tone="warning" text={t('notSaved')} />;
+
+  // Each step is a screen of its own by its key, so it starts at the top with the focus on its title.
+  if (!progress) {
+    return (
+      <Screen key="introduction" title={words('title')}>
+        <Introduction
+          onStart={(statement) => save({ statement, step: 'scene', reviewed: false })}
+        />
+      </Screen>
+    );
+  }
+  if (isComplete(progress.statement)) {
+    return (
+      <Screen key="signed" title={words('title')}>
+        {warning}
+        <Signed statement={progress.statement} />
+        <Delete onDelete={discard} />
+      </Screen>
+    );
+  }
+
+  const index = steps.indexOf(progress.step);
+  // From the review, a step is left only by its own button, which checks it.
+  const previous = progress.reviewed ? undefined : steps[index - 1];
+  const position = t('progress', { step: index + 1, steps: steps.length });
+  return (
+    <Screen key={progress.step} title={t(progress.step)}>
+      <Text size="small" colour="muted">
+        {isKept ? `${position} · ${t('saved')}` : position}
+      </Text>
+      {warning}
+      <CurrentStep progress={progress} save={save} />
+      {previous && (
+        <Button
+          kind="quiet"
+          label={t('previous')}
+          onPress={() => save({ ...progress, step: previous })}
+        />
+      )}
+      {!previous && <Delete onDelete={discard} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { StatementLink } from './StatementLink';

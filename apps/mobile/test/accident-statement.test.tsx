@@ -1,0 +1,71 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { amend, sign, unsign } from '../src/features/accident-statement/statement';
+import { expectText, launch, press, signIn, type, usePhone } from './phone';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+// The font is a file outside the app's folders until the system is asked for a copy.
+jest.mock('../src/device/bundled-font/asset', () => ({
+  fontAsset: () => ({ downloadAsync: mockCopyFont }),
+}));
+
+async function mockCopyFont() {
+  const copy = new File(Paths.cache, 'font.ttf');
+  await copy.write(
+    readFileSync(require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf')),
+  );
+  return { localUri: copy.uri };
+}
+
+usePhone();
+
+test('the statement outlasts a restart, and its PDF goes to the share sheet', async () => {
+  await signIn();
+  await press(/Accident/);
+  await press(/Fill in the accident statement/);
+  await press('Start');
+  await press('No', 'radio');
+  await type('Place', 'W'.repeat(200));
+  for (const following of ['Your vehicle (A)', 'What vehicle A did', 'The other vehicle (B)']) {
+    await press('Next');
+    await expectText(following);
+  }
+  await type('Policyholder', 'Jiří Černý');
+
+  await launch();
+  await press(/Accident/);
+  await press(/Continue the accident statement/);
+  expect(await screen.findByLabelText('Policyholder')).toHaveDisplayValue('Jiří Černý');
+  await type('Number plate', '1AB 2345');
+  for (const following of ['What vehicle B did', 'Sketch', 'Check and sign']) {
+    await press('Next');
+    await screen.findAllByText(following);
+  }
+  for (const side of ['A', 'B']) {
+    await expectText(`Signature of driver ${side}`);
+    await press('Sign by typing my name');
+    await type('Your full name', `Driver ${side}`);
+    await press(`Sign as driver ${side}`);
+  }
+  await press('Share the PDF');
+
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const input = await new File(shareAsync.mock.calls[0][0]).bytes();
+  const text = execFileSync('pdftotext', ['-', '-'], { input, encoding: 'utf8' });
+  expect(text).toContain('Jiří Černý');
+  // A word wider than its column is broken, and none of it runs off the page.
+  expect(text.match(/W{2,}/g).join('')).toHaveLength(200);
+});
+
+test('the first signature freezes the content, and the second makes that final', () => {
+  const blank = { scene: 'before', signatures: {} };
+  const half = sign(blank, 'A', { typedName: 'A' });
+  expect(amend(half, { scene: 'after' }).scene).toBe('before');
+  expect(amend(unsign(half), { scene: 'after' })).toEqual({ scene: 'after', signatures: {} });
+
+  const whole = sign(half, 'B', { typedName: 'B' });
+  expect(sign(unsign(whole), 'A', { typedName: 'other' })).toEqual(whole);
+});
