@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { signInCustomer, uploadFile } from '@insurance/test-support/clients';
 import { documentDesk, letterPdf } from '@insurance/test-support/documents';
 import { expect } from '@playwright/test';
 import { button, field, heading, row, shown, signIn } from './support/app.ts';
@@ -47,6 +48,21 @@ test('documents are filtered, read, shared and retracted', async ({ page, demo }
   await expect(row(page, 'Regionalklasse')).not.toContainText('Unread');
   await button(page, 'Back').click();
   await expect(link).toHaveText(unread > 1 ? `Documents${unread - 1} unread` : 'Documents');
+
+  await test.step('a photo that the customer uploaded opens too', async () => {
+    const { id: photo } = await uploadFile(
+      demo.url,
+      await signInCustomer(demo.url),
+      await readFile('apps/mobile/assets/icon.png'),
+      { name: 'Kotflügel.png' },
+    );
+    await page.goto(`/view/attachment/${photo}`);
+    await expect(page.getByRole('img', { name: /Kotflügel/ })).toHaveJSProperty(
+      'naturalWidth',
+      1024,
+    );
+    await expectAccessible(page, 'app-viewer-photo');
+  });
 
   await desk.retract(id);
   await page.goto(`/view/document/${id}`);

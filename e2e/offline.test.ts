@@ -35,6 +35,7 @@ test('after one sync, all opens without a network, and none of it is stored read
     await page.clock.setSystemTime(Date.now() + 366 * 86_400_000);
     await page.goto('/contracts');
     await expect(row(page, 'KF-4100231')).toBeVisible();
+    await expect(shown(page, 'The connection is slow. Last updated')).toBeVisible();
     await context.setOffline(true);
     await page.unroute('/graphql');
     await page.goto('/');
@@ -73,9 +74,7 @@ test('after one sync, all opens without a network, and none of it is stored read
     ).toEqual([]);
     await openTab(page, 'Profile');
     await button(page, 'Sign out').click();
-    await button(page, /^Sign out (anyway|and)/)
-      .or(button(page, 'Sign in'))
-      .click();
+    await button(page, 'Sign out and discard').click();
     await expect.poll(async () => (await storedIn(page)).databases).toEqual([]);
   });
 });
@@ -84,12 +83,24 @@ test('a browser that is not the customer’s own keeps only the app’s code', a
   page,
   context,
 }) => {
+  // Until now it was, and a draft waits there since that sign-in ran out.
+  await signIn(page, '10000001', { ownDevice: true });
+  await page.goto('/inbox/new');
+  await field(page, 'Message').fill('Entwurf von gestern');
+  await context.clearCookies();
+  await page.reload();
+  await expect(field(page, 'Password')).toBeVisible();
+  await expect.poll(async () => (await storedIn(page)).databases).toEqual(['sealed.work']);
+
   await signIn(page);
   await untilInstalled(page);
   await row(page, 'Kfz Komfort').click();
   await row(page, 'Versicherungsschein').click();
   await expect(shown(page, 'Page 1 of')).toBeVisible();
-  await page.goto('/inbox/new');
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await button(page, 'Message').click();
+  await expect(field(page, 'Message')).toHaveValue('Entwurf von gestern');
   await field(page, 'Message').fill('Entwurf aus dem Internetcafé');
 
   const stored = await storedIn(page);

@@ -42,5 +42,5 @@ export function useSyncedAt() {
   );
 }
 
-/** True while a sync has been waiting for some seconds, as on a connection that only seems to work. */
+/** True while the launch's sync is overdue, as on a connection that only seems to work. */
 export const useSyncIsSlow = create(() => false);

@@ -46,10 +46,7 @@ export function SyncProvider({ children }: PropsWithChildren) {
   const [successes, setSuccesses] = useState(0);
 
   const sync = useCallback(async () => {
-    const slow = setTimeout(() => useSyncIsSlow.setState(true), patientSeconds * 1000);
     const answer = await fetchAgain();
-    clearTimeout(slow);
-    useSyncIsSlow.setState(false);
     const received = asReceived(answer);
     if (answer.error || !received) return;
     saveSync(cache, received);
@@ -60,6 +57,16 @@ export function SyncProvider({ children }: PropsWithChildren) {
     setRound((count) => count + 1);
     return sync();
   }, [sync]);
+
+  const isWaiting = successes === 0 && !failed;
+  useEffect(() => {
+    if (!isWaiting) return;
+    const timer = setTimeout(() => useSyncIsSlow.setState(true), patientSeconds * 1000);
+    return () => {
+      clearTimeout(timer);
+      useSyncIsSlow.setState(false);
+    };
+  }, [isWaiting]);
 
   useOnReconnect(() => void refresh());
   useEffect(() => {

@@ -43,8 +43,9 @@ export async function openVault(customerId: string, { lasting }: { lasting: bool
     await copyShelf(before.work, work.shelf);
   }
   if (!lasting) {
-    await attempt(() => takeWorkOffDevice(customerId, work.shelf));
-    await Promise.all(areas.map(destroy));
+    // Work that could not be read stays where it is, or a passing fault would lose it.
+    const taken = await attempt(() => takeWorkOffDevice(customerId, work.shelf));
+    await Promise.all([taken.status === 'ok' && destroy('work'), destroy('cache')]);
   }
   const vault: Vault = { customerId, lasting, work: work.shelf, cache: cache.shelf };
   held = { vault, work, cache };

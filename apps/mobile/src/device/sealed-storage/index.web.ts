@@ -1,4 +1,5 @@
 import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { attempt } from '../result';
 import type { Bytes, SealedStorage } from './types';
 
 interface Sealed {
@@ -42,6 +43,8 @@ export const sealedStorage: SealedStorage = {
   async open(store) {
     const database = await connect(store);
     const key = await keyOf(database);
+    // A browser that is short of room clears other sites first, if it grants this.
+    void attempt(() => navigator.storage.persist());
     const gcm = (name: string, iv: Bytes) => ({
       name: 'AES-GCM',
       iv,

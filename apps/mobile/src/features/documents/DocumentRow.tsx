@@ -14,7 +14,13 @@ import { useDocumentTexts } from './texts';
 
 const glyphs = { POLICY: ShieldCheck, INVOICE: ReceiptEuro, LETTER: Mail, UPLOAD: FileUp };
 
-export function DocumentRow({ document }: { document: Document }) {
+interface Props {
+  document: Document;
+  /** Tells apart the invoices of one year, which all have the same title. */
+  contractName?: string;
+}
+
+export function DocumentRow({ document, contractName }: Props) {
   const t = useDocumentTexts();
   const format = useFormats();
   const navigation = useNavigation();
@@ -25,6 +31,7 @@ export function DocumentRow({ document }: { document: Document }) {
       onPress={() => navigation.navigate('Viewer', { kind: 'document', id })}
     >
       <Text strong={!read}>{title}</Text>
+      {contractName && !title.includes(contractName) && <Text size="small">{contractName}</Text>}
       <Row gap="s" wrap>
         {!read && <Chip tone="info" label={t('unread')} />}
         <Text size="small" colour="muted">

@@ -1,6 +1,9 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
+import { useSync } from '../../api/sync';
+import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { List } from '../../ui/List';
@@ -14,14 +17,25 @@ import { useDocumentTexts } from './texts';
 import { TypeFilter } from './TypeFilter';
 import { useDocuments } from './use-documents';
 
-export function DocumentsScreen() {
+export function DocumentsScreen({ navigation }: ScreenProps<'Documents'>) {
   const t = useDocumentTexts();
   const [type, setType] = useState<Document['type']>();
   const { query, items, olderLeftOut } = useDocuments({ type }, 50);
+  const contracts = useSync().data?.contracts ?? [];
+  const names = new Map(contracts.map(({ id, product, number }) => [id, product ?? number]));
 
   return (
     <Frame>
-      <BackBar />
+      <BackBar>
+        <Stack fill style={{ alignItems: 'flex-end' }}>
+          <Button
+            kind="quiet"
+            glyph={FileUp}
+            label={t('send')}
+            onPress={() => navigation.navigate('SendDocument')}
+          />
+        </Stack>
+      </BackBar>
       <List
         query={query}
         items={items}
@@ -36,7 +50,7 @@ export function DocumentsScreen() {
         }
         renderItem={(document) => (
           <RowGroup>
-            <DocumentRow document={document} />
+            <DocumentRow document={document} contractName={names.get(document.contractId ?? '')} />
           </RowGroup>
         )}
         empty={

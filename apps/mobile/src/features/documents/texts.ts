@@ -3,6 +3,7 @@ import { defineTexts } from '../../language/define-texts';
 export const useDocumentTexts = defineTexts('documents', {
   en: {
     documents: 'Documents',
+    send: 'Send document',
     unread: 'Unread',
     unreadCount: '{{count}} unread',
     filter: 'Type of document',
@@ -29,6 +30,7 @@ export const useDocumentTexts = defineTexts('documents', {
   },
   de: {
     documents: 'Dokumente',
+    send: 'Dokument senden',
     unread: 'Ungelesen',
     unreadCount: '{{count}} ungelesen',
     filter: 'Art des Dokuments',
