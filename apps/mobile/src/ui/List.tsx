@@ -40,6 +40,8 @@ export function List<Item extends { id: string }>(props: Props<Item>) {
       // New items arrive on top, and should be seen there.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={query.loadMore}
+      // Screens ahead of the end, so that the next page is there when a flick arrives.
+      onEndReachedThreshold={3}
       refreshing={refreshing}
       onRefresh={() => void refresh()}
     />

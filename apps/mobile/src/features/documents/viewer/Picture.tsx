@@ -19,7 +19,8 @@ export function Picture({ uri, label, zoom, onFailed }: Props) {
         <ScrollView horizontal tabIndex={0}>
           <Image
             source={{ uri }}
-            alt={label}
+            accessible
+            aria-label={label}
             resizeMode="contain"
             onError={onFailed}
             style={{ width: width * zoom, height: height * zoom }}
