@@ -105,6 +105,8 @@ enum AuditAction {
   AGENCY_CHANGED
   CHANGE_CONFIRMED
   CHANGE_REJECTED
+  DEBIT_FILE_CREATED
+  DEBIT_FILE_DOWNLOADED
   DOCUMENT_PUBLISHED
   DOCUMENT_RETRACTED
   FILE_OPENED
@@ -369,6 +371,43 @@ scalar Date
 """An instant, ISO 8601 with an offset."""
 scalar DateTime
 
+type DebitFile {
+  count: Int!
+  createdAt: DateTime!
+  id: ID!
+
+  """Whole cents. A Float, because a sum can pass the range of Int."""
+  totalCents: Float!
+
+  """
+  Answers a POST of `{}` with the XML, under the administrator's sign-in.
+  """
+  url: String!
+}
+
+type DebitFileConnection {
+  edges: [DebitFileEdge!]!
+  nodes: [DebitFile!]!
+  pageInfo: PageInfo!
+}
+
+type DebitFileEdge {
+  cursor: String!
+  node: DebitFile!
+}
+
+type DebitFileOutcome {
+  debitFile: DebitFile
+  problems: [Problem!]!
+}
+
+enum DebitState {
+  ANNOUNCED
+  BOOKED
+  CANCELLED
+  FILED
+}
+
 input DecideProfileChangeInput {
   confirm: Boolean!
 
@@ -537,9 +576,17 @@ type Mutation {
   changeAgency(input: AgencyInput!): Outcome!
   changeStaff(id: ID!, input: StaffInput!): Outcome!
   confirmPrinted(ids: [ID!]!): Outcome!
+  confirmRefund(input: PurchaseWorkInput!): WorkItemOutcome!
+  createDebitFile: DebitFileOutcome!
   decideProfileChange(input: DecideProfileChangeInput!): WorkItemOutcome!
   dispatchHelp(input: DispatchHelpInput!): WorkItemOutcome!
   downloadLetters(ids: [ID!]!): PrintFileOutcome!
+  issueTag(
+    input: PurchaseWorkInput!
+
+    """Left out where the contract has been withdrawn."""
+    tag: String
+  ): WorkItemOutcome!
 
   """
   A lawyer has spoken to the customer, and the request stays open for more.
@@ -656,6 +703,36 @@ input PublishDocumentInput {
   type: DocumentType!
 }
 
+type Purchase {
+  boughtAt: DateTime!
+  collectOn: Date!
+  contractNumber: String!
+  debitState: DebitState!
+  debitedIban: String!
+  end: Date!
+  grossCents: Int!
+  id: ID!
+  informationSheetUrl: String!
+  previousTag: String
+  refundPaidAt: DateTime
+  start: Date!
+
+  """Null for a vehicle until the agency has issued one."""
+  tag: String
+  termsUrl: String!
+  vehicleMake: String
+  vehicleNumber: String
+
+  """Of the terms that were accepted."""
+  version: String!
+  withdrawnAt: DateTime
+}
+
+input PurchaseWorkInput {
+  seenVersion: Int!
+  workItemId: ID!
+}
+
 type Query {
   agencies: [Agency!]!
 
@@ -676,6 +753,12 @@ type Query {
 
   """The first 20 with this number, or with all these words in their name."""
   customers(search: String!): [Customer!]!
+  debitFiles(
+    after: String
+
+    """At most 100; 50 if left out."""
+    first: Int
+  ): DebitFileConnection!
   insurer: Insurer!
 
   """The oldest 50."""
@@ -693,6 +776,11 @@ type Query {
   """The first 100 whose name, e-mail address or agency holds the text."""
   staff(search: String): [StaffMember!]!
   viewer: Viewer!
+
+  """
+  Announced, and in no bank file yet. Null where the settings sell no cover.
+  """
+  waitingDebits: WaitingDebits
 
   """Counts as opening the customer's file."""
   workItem(id: ID!): WorkItem
@@ -804,6 +892,14 @@ type Viewer {
   role: StaffRole!
 }
 
+type WaitingDebits {
+  count: Int!
+  firstDate: Date
+
+  """Whole cents. A Float, because a sum can pass the range of Int."""
+  totalCents: Float!
+}
+
 type WorkItem {
   assistanceCase: AssistanceCase
   claim: Claim
@@ -812,6 +908,7 @@ type WorkItem {
   kind: WorkKind!
   legalRequest: LegalRequest
   profileChange: ProfileChange
+  purchase: Purchase
 
   """When it entered its state."""
   since: DateTime!
@@ -845,6 +942,8 @@ enum WorkKind {
   LEGAL
   MESSAGE
   PROFILE_CHANGE
+  REFUND
+  TAG
 }
 
 enum WorkState {

@@ -1,6 +1,8 @@
 import fastifyCookie from '@fastify/cookie';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyError } from 'fastify';
 import helmet from 'helmet';
+import { serveDebitFiles } from './features/accounts/index.ts';
+import { serveOfferDocuments } from './features/cover/index.ts';
 import { serveDownloads, serveUploads } from './features/files/index.ts';
 import { serveCardCheck } from './features/service-card/index.ts';
 import { customerApi } from './graphql/customer-api.ts';
@@ -69,6 +71,8 @@ export async function createApp(services: Services, options: { trustedProxies: s
   serveDownloads(app, services);
   await serveUploads(app, services);
   serveCardCheck(app, services);
+  serveOfferDocuments(app, services);
+  serveDebitFiles(app, services);
   await serveWebApps(app, services);
   return app;
 }

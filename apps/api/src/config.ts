@@ -4,6 +4,7 @@ import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import { coverSettings } from './features/cover/settings.ts';
 import { helpSettings } from './features/insurer/help-settings.ts';
 import { statementSettings } from './features/profile/statements.ts';
 import { Mistake } from './mistake.ts';
@@ -39,6 +40,8 @@ const insurerSchema = z.strictObject({
     .regex(/^[A-Z]{2}$/, 'must be a code such as DE')
     .default('DE'),
   statements: statementSettings,
+  /** Without it, nothing is sold. */
+  cover: coverSettings.optional(),
   brand: z.strictObject({ light: brandColour('light'), dark: brandColour('dark') }).prefault({}),
 });
 

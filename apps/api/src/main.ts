@@ -8,6 +8,7 @@ import { listedPortalUsers } from './adapters/listed-portal-users.ts';
 import { storedPushSender } from './adapters/stored-push-sender.ts';
 import { addAdministratorCommand } from './cli/add-administrator.ts';
 import { demoCommand } from './cli/demo.ts';
+import { exportCommand } from './cli/export.ts';
 import { importCommand } from './cli/import.ts';
 import { openRuntime, type AdaptersIn, type Open } from './cli/open-runtime.ts';
 import { rotateKeysCommand } from './cli/rotate-keys.ts';
@@ -43,6 +44,7 @@ for (const command of [
   demoCommand,
   serveCommand,
   importCommand,
+  exportCommand,
   addAdministratorCommand,
   rotateKeysCommand,
 ]) {

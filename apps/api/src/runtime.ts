@@ -4,6 +4,8 @@ import { createDatabase } from './db/database.ts';
 import { openJobQueue, type Job } from './db/jobs.ts';
 import { createLimits } from './db/limits.ts';
 import { sendCode } from './features/access/index.ts';
+import { bookDebits } from './features/accounts/index.ts';
+import { dropOldQuotes, remindOfRenewals } from './features/cover/index.ts';
 import { removeStoredFiles, sweepUploads } from './features/files/index.ts';
 import { sendPush } from './features/notifications/index.ts';
 import { notifyOldContact, updateAccountAccess } from './features/profile/index.ts';
@@ -18,6 +20,9 @@ const allJobs: Job<Services, object>[] = [
   notifyOldContact,
   updateAccountAccess,
   sendPush,
+  bookDebits,
+  remindOfRenewals,
+  dropOldQuotes,
 ];
 
 export type AdapterFactory = (base: Omit<Services, keyof Adapters>) => Adapters;

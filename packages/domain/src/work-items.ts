@@ -1,4 +1,12 @@
-export const workKinds = ['MESSAGE', 'CLAIM', 'PROFILE_CHANGE', 'ASSISTANCE', 'LEGAL'] as const;
+export const workKinds = [
+  'MESSAGE',
+  'CLAIM',
+  'PROFILE_CHANGE',
+  'ASSISTANCE',
+  'LEGAL',
+  'TAG',
+  'REFUND',
+] as const;
 export type WorkKind = (typeof workKinds)[number];
 
 export const workStates = ['NEEDS_ACTION', 'WAITING', 'DONE'] as const;
@@ -41,6 +49,6 @@ export function stateAfter(state: WorkState, action: WorkAction): WorkState | un
 }
 
 /** These follow their subject's own steps: closing one by hand would leave the customer unanswered. */
-const decidedKinds: readonly WorkKind[] = ['CLAIM', 'PROFILE_CHANGE'];
+const decidedKinds: readonly WorkKind[] = ['CLAIM', 'PROFILE_CHANGE', 'TAG', 'REFUND'];
 
 export const canMoveByHand = (kind: WorkKind) => !decidedKinds.includes(kind);

@@ -9,5 +9,8 @@ export const serveCommand = (open: Open) =>
     .description('run the real service on the PostgreSQL database in DATABASE_URL')
     .action(async (options: DataOptions & ListenOptions) => {
       await using runtime = await open(options, 'live');
+      if (!runtime.services.insurer.cover) {
+        console.error('No cover is sold in the app: the settings have no `cover`.');
+      }
       await listen(runtime, options, (url) => console.log(`Listening on ${url}`));
     });

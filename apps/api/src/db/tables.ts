@@ -15,7 +15,9 @@ import type { Desk, StaffRole } from '@insurance/domain/staff-rules';
 import type { WorkKind, WorkState } from '@insurance/domain/work-items';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 import type { AccessTables } from '../features/access/tables.ts';
+import type { AccountTables } from '../features/accounts/tables.ts';
 import type { AssistanceTables } from '../features/assistance/tables.ts';
+import type { CoverTables } from '../features/cover/tables.ts';
 import type { LegalTables } from '../features/legal/tables.ts';
 import type { ClaimTables } from '../features/claims/tables.ts';
 import type { ProfileTables } from '../features/profile/tables.ts';
@@ -35,6 +37,8 @@ export interface Tables
   extends
     LegalTables,
     AssistanceTables,
+    AccountTables,
+    CoverTables,
     ServiceCardTables,
     ClaimTables,
     AccessTables,

@@ -1,7 +1,9 @@
 import '../features/access/customer-schema.ts';
+import '../features/accounts/customer-schema.ts';
 import '../features/assistance/customer-schema.ts';
 import '../features/claims/customer-schema.ts';
 import '../features/contracts/customer-schema.ts';
+import '../features/cover/customer-schema.ts';
 import '../features/documents/customer-schema.ts';
 import '../features/files/customer-schema.ts';
 import '../features/inbox/customer-schema.ts';

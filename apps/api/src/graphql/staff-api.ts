@@ -1,8 +1,10 @@
 import '../features/access/staff-schema.ts';
+import '../features/accounts/staff-schema.ts';
 import '../features/assistance/staff-schema.ts';
 import '../features/claims/staff-schema.ts';
 import '../features/audit/staff-schema.ts';
 import '../features/contracts/staff-schema.ts';
+import '../features/cover/staff-schema.ts';
 import '../features/documents/staff-schema.ts';
 import '../features/files/staff-schema.ts';
 import '../features/inbox/staff-schema.ts';

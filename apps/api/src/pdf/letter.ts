@@ -1,27 +1,30 @@
 import { buffer } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
+import type { Language } from '@insurance/domain/formats';
 import { palettes } from '@insurance/tokens';
 import type { Insurer } from '../config.ts';
 import type { PostalAddress } from '../ports.ts';
+import { fonts } from './fonts.ts';
 
 export type Block =
   | { paragraph: string }
   | { heading: string }
   | { emphasis: string }
-  | { rows: [label: string, value: string][] };
+  | { rows: [label: string, value: string][] }
+  /** Changes the language that screen readers speak from here on. */
+  | { language: Language }
+  | { newPage: true };
 
 export interface Letter {
-  recipient: PostalAddress;
+  /** Left out for a sheet that is addressed to nobody. */
+  recipient?: PostalAddress;
   date: string;
   subject: string;
   blocks: Block[];
+  /** German, if left out. */
+  language?: Language;
 }
 
 const mm = (millimetres: number) => (millimetres * 72) / 25.4;
-
-// The fonts built into PDF lack letters such as Ş, Ł and ř.
-const font = (weight: string) =>
-  fileURLToPath(import.meta.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
 
 const countryNames = new Intl.DisplayNames('de', { type: 'region' });
 
@@ -32,7 +35,12 @@ function addressLines({ name, street, postcode, city, country }: PostalAddress, 
 
 /** A tagged A4 letter whose address shows in a window envelope (DIN 5008, form B). */
 export async function renderLetter(insurer: Insurer, letter: Letter): Promise<Buffer> {
-  const { default: PDFDocument } = await import('pdfkit');
+  const [{ default: PDFDocument }, { regular, strong }] = await Promise.all([
+    import('pdfkit'),
+    fonts(),
+  ]);
+  const { recipient } = letter;
+  let lang = letter.language ?? 'de';
   const [left, width] = [mm(25), mm(165)];
   const { text: ink, muted } = palettes.light;
   const pdf = new PDFDocument({
@@ -40,33 +48,49 @@ export async function renderLetter(insurer: Insurer, letter: Letter): Promise<Bu
     margins: { top: mm(20), bottom: mm(20), left, right: mm(20) },
     pdfVersion: '1.7',
     tagged: true,
-    lang: 'de-DE',
+    lang,
     displayTitle: true,
     info: { Title: letter.subject, Author: insurer.name },
-    font: font('400Regular'),
+    font: regular,
   });
-  pdf.registerFont('regular', font('400Regular')).registerFont('strong', font('600SemiBold'));
+  pdf.registerFont('regular', regular).registerFont('strong', strong);
   const root = pdf.struct('Document');
   pdf.addStructure(root);
 
   const style = (name: string, size: number, colour = ink) =>
     pdf.font(name).fontSize(size).fillColor(colour);
-  const tagged = (tag: string, draw: () => void) => root.add(pdf.struct(tag, {}, draw));
+  const tagged = (tag: string, draw: () => void) => root.add(pdf.struct(tag, { lang }, draw));
+  /** Keeps a row's two columns, or a heading and its first lines, on one page. */
+  const makeRoom = (height: number) => pdf.y + height > pdf.page.maxY() && pdf.addPage();
 
   tagged('P', () => style('strong', 18, insurer.brand.light).text(insurer.name, left, mm(20)));
-  tagged('P', () => {
-    const sender = [insurer.name, insurer.address].filter(Boolean).join(' · ');
-    style('regular', 6.5, muted).text(sender, left, mm(56), { width: mm(80) });
-    style('regular', 10).text(addressLines(letter.recipient, insurer.country), left, mm(63), {
-      width: mm(80),
+  if (recipient) {
+    tagged('P', () => {
+      const sender = [insurer.name, insurer.address].filter(Boolean).join(' · ');
+      style('regular', 6.5, muted).text(sender, left, mm(56), { width: mm(80) });
+      style('regular', 10).text(addressLines(recipient, insurer.country), left, mm(63), {
+        width: mm(80),
+      });
     });
-  });
-  tagged('P', () => pdf.text(letter.date, left, mm(95), { width, align: 'right' }));
-  tagged('H1', () => style('strong', 13).text(letter.subject, left, mm(105), { width }).moveDown());
+  }
+  const dateTop = mm(recipient ? 95 : 32);
+  tagged('P', () =>
+    style('regular', 10).text(letter.date, left, dateTop, { width, align: 'right' }),
+  );
+  tagged('H1', () =>
+    style('strong', 13)
+      .text(letter.subject, left, dateTop + mm(10), { width })
+      .moveDown(),
+  );
 
   for (const block of letter.blocks) {
-    if ('rows' in block) {
+    if ('language' in block) {
+      lang = block.language;
+    } else if ('newPage' in block) {
+      pdf.addPage();
+    } else if ('rows' in block) {
       for (const [label, value] of block.rows) {
+        makeRoom(mm(14));
         tagged('P', () => {
           const top = pdf.y;
           const labelEnd = style('regular', 10, muted).text(label, left, top, { width: mm(75) }).y;
@@ -75,6 +99,7 @@ export async function renderLetter(insurer: Insurer, letter: Letter): Promise<Bu
         });
       }
     } else if ('heading' in block) {
+      makeRoom(mm(25));
       tagged('H2', () => style('strong', 11).text(block.heading, left, pdf.y, { width }));
     } else if ('emphasis' in block) {
       tagged('P', () => style('strong', 24).text(block.emphasis, left, pdf.y, { width }));

@@ -1,5 +1,6 @@
 import { caseworkers, type StaffRole } from '@insurance/domain/staff-rules';
 import type { ReactNode } from 'react';
+import { DebitsPage } from '../features/accounts/index.ts';
 import { AgenciesPage, StaffPage } from '../features/administration/index.ts';
 import { AuditPage } from '../features/audit/index.ts';
 import { CustomerPage, SearchPage } from '../features/customers/index.ts';
@@ -48,6 +49,7 @@ const pages: OfficePage[] = [
   forAdministrators('staff', ({ viewer }) => <StaffPage viewerId={viewer.id} />),
   forAdministrators('agencies', ({ insurer }) => <AgenciesPage country={insurer.country} />),
   forAdministrators('letters', () => <PrintQueuePage />),
+  forAdministrators('debits', () => <DebitsPage />),
   forAdministrators('audit', () => <AuditPage />),
 ];
 

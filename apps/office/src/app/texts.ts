@@ -10,6 +10,7 @@ export const useTexts = defineTexts('app', {
     agencies: 'Agencies',
     letters: 'Print queue',
     audit: 'Audit log',
+    debits: 'Direct debits',
   },
   de: {
     product: 'Backoffice',
@@ -20,5 +21,6 @@ export const useTexts = defineTexts('app', {
     agencies: 'Agenturen',
     letters: 'Druckliste',
     audit: 'Protokoll',
+    debits: 'Lastschriften',
   },
 });

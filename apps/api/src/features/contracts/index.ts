@@ -1,2 +1,2 @@
 export { contractById, contractsOfCustomer, type ContractRow } from './queries.ts';
-export { Contract, CoverProduct } from './customer-schema.ts';
+export { Contract, CoverageLineType, CoverProduct } from './customer-schema.ts';

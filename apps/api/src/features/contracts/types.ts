@@ -81,5 +81,5 @@ export function defineContracts(builder: Builder) {
     }),
   );
 
-  return { Contract, CoverProduct: Product };
+  return { Contract, CoverageLineType: Line, CoverProduct: Product };
 }

@@ -19,6 +19,10 @@ const Push = builder.objectRef<RowOf<typeof storedPushes>>('Push').implement({
       nullable: true,
       resolve: ({ payload }) => ('claimId' in payload ? payload.claimId : null),
     }),
+    contractId: t.id({
+      nullable: true,
+      resolve: ({ payload }) => ('contractId' in payload ? payload.contractId : null),
+    }),
     threadId: t.id({
       nullable: true,
       resolve: ({ payload }) => ('threadId' in payload ? payload.threadId : null),

@@ -31,6 +31,12 @@ const detachHelp = [
 // Claims stay with the person who reported them.
 const detachClaims = sql`update claims held set contract_id = null from ${ofMovedContract}`;
 
+// Premiums and orders stay with the person who paid.
+const detachPurchases = [
+  sql`update account_entries held set contract_id = null from ${ofMovedContract}`,
+  sql`update purchases held set contract_id = null from ${ofMovedContract}`,
+];
+
 const steps = {
   agencies: [add('agencies', ['id', 'number', 'name'])],
   customers: [
@@ -43,6 +49,7 @@ const steps = {
     detachDocuments,
     ...detachHelp,
     detachClaims,
+    ...detachPurchases,
     change(
       'contracts',
       ['customer_id', ...contractColumns],

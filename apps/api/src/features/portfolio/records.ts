@@ -10,7 +10,14 @@ export type ImportedContact = Pick<Tables['customers'], 'email' | 'phone'>;
 
 export type ImportedContract = Omit<
   Selectable<Tables['contracts']>,
-  'id' | 'customer_id' | 'coverage'
+  | 'id'
+  | 'customer_id'
+  | 'coverage'
+  | 'cover_product'
+  | 'cover_starts_at'
+  | 'withdrawable_until'
+  | 'withdrawn_at'
+  | 'renews_id'
 >;
 
 /** One customer with at most one contract, checked and normalised. All formats are read to this. */

@@ -1,4 +1,5 @@
 import { codeRules, passwordRules, signInRules } from '@insurance/domain/access-rules';
+import { productRules } from '@insurance/domain/cover-rules';
 import { fileProblemTexts } from '@insurance/domain/file-texts';
 import { legalRules } from '@insurance/domain/legal-rules';
 import { claimRules } from '@insurance/domain/claim-rules';
@@ -16,6 +17,20 @@ export const useProblemTexts = defineTexts<FormText>('problems', {
     REQUIRED: 'Please fill this in.',
     INVALID: 'Please check this entry.',
     TOO_LONG: 'This is too long. Please shorten it.',
+    NOT_SOLD: 'This cover cannot be bought in the app at the moment. Your agency can help.',
+    START_IN_PAST: 'Cover can start today or later.',
+    START_TOO_LATE: 'Cover can start up to a year from now.',
+    END_BEFORE_START: 'The last day cannot be before the first.',
+    TRAVEL_TOO_LONG: `Travel cover lasts at most ${productRules.TRAVEL.maxDays} days. Choose an earlier last day.`,
+    RENTAL_CAR_TOO_LONG: `Rental car cover lasts at most ${productRules.RENTAL_CAR.maxDays} days. Choose an earlier last day.`,
+    TAG_INVALID: 'Enter up to three digits and up to three letters, like 123 ABC.',
+    VEHICLE_NUMBER_INVALID:
+      'Enter the letters and digits that stand on the frame or in the papers.',
+    QUOTE_EXPIRED: 'This quote has expired. Get the current price; your entries stay as they are.',
+    ADVICE_MISSING: 'Confirm that this is what you need, or waive advice.',
+    CONSENT_MISSING: 'To order, please accept the terms.',
+    MANDATE_NOT_ACCEPTED: 'To pay by direct debit, please give the mandate.',
+    IBAN_NOT_SEPA: 'We can only collect from an account in the SEPA area.',
     NOT_FOUND: 'We cannot find this any more.',
     ID_REUSED: 'This has already been sent.',
     ALREADY_TAKEN: 'This is already in use.',
@@ -73,6 +88,21 @@ export const useProblemTexts = defineTexts<FormText>('problems', {
     REQUIRED: 'Bitte füllen Sie dieses Feld aus.',
     INVALID: 'Bitte prüfen Sie diese Angabe.',
     TOO_LONG: 'Das ist zu lang. Bitte kürzen Sie es.',
+    NOT_SOLD: 'Diesen Schutz gibt es zurzeit nicht in der App. Ihre Agentur hilft Ihnen weiter.',
+    START_IN_PAST: 'Der Schutz kann heute oder später beginnen.',
+    START_TOO_LATE: 'Der Schutz kann spätestens in einem Jahr beginnen.',
+    END_BEFORE_START: 'Der letzte Tag darf nicht vor dem ersten liegen.',
+    TRAVEL_TOO_LONG: `Der Reiseschutz gilt höchstens ${productRules.TRAVEL.maxDays} Tage. Wählen Sie einen früheren letzten Tag.`,
+    RENTAL_CAR_TOO_LONG: `Der Mietwagen-Schutz gilt höchstens ${productRules.RENTAL_CAR.maxDays} Tage. Wählen Sie einen früheren letzten Tag.`,
+    TAG_INVALID: 'Geben Sie bis zu drei Ziffern und bis zu drei Buchstaben ein, etwa 123 ABC.',
+    VEHICLE_NUMBER_INVALID:
+      'Geben Sie die Buchstaben und Ziffern ein, die am Rahmen oder in den Papieren stehen.',
+    QUOTE_EXPIRED:
+      'Dieses Angebot ist abgelaufen. Holen Sie den aktuellen Preis; Ihre Angaben bleiben erhalten.',
+    ADVICE_MISSING: 'Bestätigen Sie Ihren Bedarf oder verzichten Sie auf Beratung.',
+    CONSENT_MISSING: 'Bitte stimmen Sie für den Abschluss den Bedingungen zu.',
+    MANDATE_NOT_ACCEPTED: 'Bitte erteilen Sie für die Lastschrift das Mandat.',
+    IBAN_NOT_SEPA: 'Wir können nur von einem Konto im SEPA-Raum abbuchen.',
     NOT_FOUND: 'Das finden wir nicht mehr.',
     ID_REUSED: 'Das wurde bereits gesendet.',
     ALREADY_TAKEN: 'Das wird bereits verwendet.',

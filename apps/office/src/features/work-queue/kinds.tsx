@@ -11,6 +11,15 @@ import {
   summariseClaim,
 } from '../claims/index.ts';
 import {
+  ConfirmRefund,
+  IssueTag,
+  purchaseFields,
+  RefundSheet,
+  summariseRefund,
+  summariseTag,
+  TagSheet,
+} from '../cover/index.ts';
+import {
   Composer,
   conversationDetail,
   conversationSummary,
@@ -43,10 +52,11 @@ export const kindSummaries = graphql(
       ...ClaimSummary
       ...ConversationSummary
       ...CaseFields
+      ...PurchaseFields
       ...LegalSummary
     }
   `,
-  [claimSummary, changeSummary, conversationSummary, caseFields, legalSummary],
+  [claimSummary, changeSummary, conversationSummary, caseFields, purchaseFields, legalSummary],
 );
 
 /** Fetched with the item's version, so a clerk never confirms a version without seeing its content. */
@@ -58,10 +68,11 @@ export const kindDetails = graphql(
       ...ClaimDetail
       ...ConversationDetail
       ...CaseFields
+      ...PurchaseFields
       ...LegalDetail
     }
   `,
-  [claimDetail, changeDetail, conversationDetail, caseFields, legalDetail],
+  [claimDetail, changeDetail, conversationDetail, caseFields, purchaseFields, legalDetail],
 );
 
 type Summarised = ResultOf<typeof kindSummaries>;
@@ -99,6 +110,20 @@ const kinds: Record<Summarised['kind'], Kind> = {
     view: (item, work) => ({
       timeline: <ClaimTimeline item={item} work={work} />,
       composer: <ClaimActions item={item} work={work} />,
+    }),
+  },
+  TAG: {
+    summary: summariseTag,
+    view: (item, work) => ({
+      timeline: <TagSheet item={item} />,
+      composer: <IssueTag item={item} work={work} />,
+    }),
+  },
+  REFUND: {
+    summary: summariseRefund,
+    view: (item, work) => ({
+      timeline: <RefundSheet item={item} />,
+      composer: <ConfirmRefund work={work} />,
     }),
   },
   MESSAGE: {

@@ -1,0 +1,43 @@
+import { pipeline } from 'node:stream/promises';
+import { formats } from '@insurance/domain/formats';
+import { Command } from 'commander';
+import { createDebitFile, readDebitFile } from '../features/accounts/index.ts';
+import { recordAudit } from '../features/audit/index.ts';
+import { idArg } from '../graphql/pages.ts';
+import { Mistake } from '../mistake.ts';
+import type { Services } from '../services.ts';
+import type { Open } from './open-runtime.ts';
+import { withDataOptions, type DataOptions } from './options.ts';
+
+async function storeFile({ database, insurer }: Services) {
+  if (!insurer.cover) throw new Mistake('The settings have no `cover`, and so name no creditor.');
+  console.error('Collecting the announced debits');
+  const file = await database.transaction({ role: 'operator' }, async (tx) => {
+    const created = await createDebitFile(tx, insurer);
+    if (created) await recordAudit(tx, { action: 'DEBIT_FILE_CREATED', subjectId: created.id });
+    return created;
+  });
+  console.error(
+    file
+      ? `Stored the file ${file.id}. Debits: ${file.count}, in all ${formats.en.money(file.totalCents)}.`
+      : 'No debit is waiting, so there is no file.',
+  );
+  return file?.id;
+}
+
+export const exportDebitsCommand = (open: Open) =>
+  withDataOptions(new Command('debits'))
+    .description('store the announced direct debits as one pain.008.001.08 file, and print it')
+    .option('--id <id>', 'print an earlier file instead')
+    .action(async (options: DataOptions & { id?: string }) => {
+      await using runtime = await open(options);
+      const id = options.id ?? (await storeFile(runtime.services));
+      if (id === undefined) return;
+      // A file names itself without the hyphens, as its MsgId.
+      const uuid = id.trim().replace(/^(\w{8})(\w{4})(\w{4})(\w{4})(\w{12})$/, '$1-$2-$3-$4-$5');
+      const xml = await runtime.services.database.transaction({ role: 'operator' }, (tx) =>
+        readDebitFile(tx, idArg(uuid)),
+      );
+      if (!xml) throw new Mistake(`There is no bank file with the id ${id}.`);
+      await pipeline(xml, process.stdout, { end: false });
+    });

@@ -1,0 +1,38 @@
+import type { FastifyInstance } from 'fastify';
+import { idArg } from '../../graphql/pages.ts';
+import { Exchange } from '../../http/exchange.ts';
+import type { Services } from '../../services.ts';
+import { recordAudit } from '../audit/index.ts';
+import { identifyStaff } from '../staff/index.ts';
+import { readDebitFile } from './debit-files.ts';
+
+/** Below the staff API's path, which is as far as the sign-in's cookie is sent. */
+export const debitFilePath = (id: string) => `/office/graphql/debit-files/${id}`;
+
+/** A POST with an empty JSON object, because the cookie counts for nothing else. */
+export function serveDebitFiles(app: FastifyInstance, services: Services) {
+  const schema = { body: { type: 'object' } };
+  app.post<{ Params: { id: string } }>(debitFilePath(':id'), { schema }, async (request, reply) => {
+    const http = new Exchange(request, reply, { secure: !services.isDemo });
+    const staff = await identifyStaff(services, http);
+    if (!staff) return reply.status(401).send({ message: 'Sign in first.' });
+    if (staff.staffRole !== 'ADMINISTRATOR') {
+      return reply.status(403).send({ message: 'Only administrators fetch bank files.' });
+    }
+    const id = idArg(request.params.id);
+    const xml = await services.database.transaction(staff, async (tx) => {
+      const found = await readDebitFile(tx, id);
+      const { staffId } = staff;
+      if (found) await recordAudit(tx, { action: 'DEBIT_FILE_DOWNLOADED', staffId, subjectId: id });
+      return found;
+    });
+    if (!xml) return reply.status(404).send({ message: 'There is no such bank file.' });
+    return reply
+      .headers({
+        'content-type': 'application/xml; charset=utf-8',
+        'content-disposition': `attachment; filename="debits-${id}.xml"`,
+        'cache-control': 'no-store',
+      })
+      .send(xml);
+  });
+}

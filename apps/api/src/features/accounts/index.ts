@@ -1,0 +1,6 @@
+export { bankDayAfter } from './bank-days.ts';
+export { createDebitFile, readDebitFile } from './debit-files.ts';
+export { serveDebitFiles } from './downloads.ts';
+export { bookDebits, bookEntry, chargePremium, refundCharge } from './ledger.ts';
+export { addMandate, draftMandate, maskedIban } from './mandates.ts';
+export { mandateOfCustomer } from './queries.ts';

@@ -1,0 +1,2 @@
+export { dropOldQuotes, remindOfRenewals } from './jobs.ts';
+export { serveOfferDocuments } from './offer-documents.ts';

@@ -1,0 +1,20 @@
+import type { CoverProduct } from '@insurance/domain/contracts';
+import { productRules } from '@insurance/domain/cover-rules';
+import type { Insurer } from '../../config.ts';
+import { refusal } from '../../refusal.ts';
+
+/** A product's settings together with those that all products share; undefined if it is not sold. */
+export function findOffer({ cover }: Insurer, product: CoverProduct) {
+  const settings = cover?.products[product];
+  if (!settings) return undefined;
+  const taxPercent = settings.taxPercent ?? productRules[product].taxPercent;
+  return { ...settings, product, taxPercent, creditor: cover.creditor, texts: cover.texts };
+}
+
+export type Offer = NonNullable<ReturnType<typeof findOffer>>;
+
+export function offerFor(insurer: Insurer, product: CoverProduct) {
+  const offer = findOffer(insurer, product);
+  if (!offer) throw refusal('NOT_SOLD');
+  return offer;
+}

@@ -1,0 +1,1 @@
+export { DebitsPage } from './DebitsPage.tsx';

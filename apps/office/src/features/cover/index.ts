@@ -1,0 +1,3 @@
+export { purchaseFields, summariseRefund, summariseTag } from './queries.ts';
+export { ConfirmRefund, RefundSheet } from './Refund.tsx';
+export { IssueTag, TagSheet } from './Tag.tsx';

@@ -1,0 +1,85 @@
+import { addDays, dateOf, toDay, type Day } from './calendar.ts';
+import type { ContractStatus, CoverProduct } from './contracts.ts';
+
+interface ProductRules {
+  /** Starts the number of each policy. */
+  prefix: string;
+  taxPercent: number;
+  /** Null for cover of a vehicle, which runs to the end of the insurance year and has a tag. */
+  maxDays: number | null;
+  /** The policy doubles as a proof of cover for a border or a consulate. */
+  proofOfCover?: true;
+}
+
+const insuranceTaxPercent = 19;
+
+export const productRules: Record<CoverProduct, ProductRules> = {
+  TRAVEL: { prefix: 'RK', taxPercent: 0, maxDays: 56, proofOfCover: true },
+  RENTAL_CAR: { prefix: 'MW', taxPercent: insuranceTaxPercent, maxDays: 31 },
+  MOPED: { prefix: 'MO', taxPercent: insuranceTaxPercent, maxDays: null },
+};
+
+export const coverRules = { quoteMinutes: 30, withdrawalDays: 14 };
+
+export const hasTag = (product: CoverProduct) => productRules[product].maxDays === null;
+
+export const latestStart = (today: Day) => toDay(dateOf(today).plus({ years: 1 }));
+
+/** An insurance year runs from 1 March, and is named after the year in which it begins. */
+export const insuranceYearOf = (day: Day) => dateOf(day).minus({ months: 2 }).year;
+
+export const endOfInsuranceYear = (day: Day) => addDays(`${insuranceYearOf(day) + 1}-03-01`, -1);
+
+export type TagColour = 'BLACK' | 'BLUE' | 'GREEN';
+
+export function tagColourOn(day: Day): TagColour {
+  const place = insuranceYearOf(day) % 3;
+  return place === 0 ? 'GREEN' : place === 1 ? 'BLACK' : 'BLUE';
+}
+
+/** In calendar months. Where the next month lacks the day, it ends with its last (§ 188 BGB). */
+function lastsAMonth(start: Day, end: Day) {
+  const next = dateOf(start).plus({ months: 1 });
+  return end >= addDays(toDay(next), next.day === dateOf(start).day ? -1 : 0);
+}
+
+/** The last day to withdraw from cover that is bought today. Under a month there is none. */
+export const lastWithdrawalDay = (today: Day, { start, end }: { start: Day; end: Day }) =>
+  lastsAMonth(start, end) ? addDays(today, coverRules.withdrawalDays) : null;
+
+export interface BoughtContract {
+  id: string;
+  status: ContractStatus;
+  coverProduct: CoverProduct | null;
+  startDate: Day;
+  endDate: Day | null;
+  withdrawableUntil: Day | null;
+  withdrawnAt: Date | string | null;
+  renewsId: string | null;
+}
+
+export const canWithdraw = (
+  today: Day,
+  { withdrawnAt, withdrawableUntil }: Pick<BoughtContract, 'withdrawnAt' | 'withdrawableUntil'>,
+) => !withdrawnAt && withdrawableUntil !== null && today <= withdrawableUntil;
+
+/** A tag can be renewed in its last month, February, and once. */
+export function isRenewalDue(today: Day, contract: BoughtContract, all: readonly BoughtContract[]) {
+  const { id, status, coverProduct, endDate } = contract;
+  if (!coverProduct || !hasTag(coverProduct) || status !== 'ACTIVE') return false;
+  if (endDate?.slice(0, 7) !== today.slice(0, 7)) return false;
+  return !all.some((other) => other.renewsId === id && !other.withdrawnAt);
+}
+
+/** The contracts that already give this cover on one of the days. */
+export const overlapping = <Contract extends BoughtContract>(
+  contracts: readonly Contract[],
+  wanted: { product: CoverProduct; start: Day; end: Day },
+) =>
+  contracts.filter(
+    ({ coverProduct, status, startDate, endDate }) =>
+      coverProduct === wanted.product &&
+      status !== 'ENDED' &&
+      startDate <= wanted.end &&
+      wanted.start <= (endDate ?? wanted.start),
+  );
