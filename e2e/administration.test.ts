@@ -11,6 +11,7 @@ const goTo = (page, name) =>
 
 async function switchTo(page, email, password) {
   await press(page, 'Sign out');
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
   await submitSignIn(page, email, password);
 }
 

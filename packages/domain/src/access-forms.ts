@@ -15,8 +15,8 @@ import { compact, visibleLine } from './text.ts';
 
 export const customerNumber = identifier(40);
 
-/** Keyboards compose the same umlaut in different ways. */
-export const password = requiredString((typed) => typed.normalize('NFKC'), passwordRules.maxLength);
+/** Keyboards compose the same umlaut in different ways. A ² or µ stays, as the portal knows it. */
+export const password = requiredString((typed) => typed.normalize('NFC'), passwordRules.maxLength);
 
 export const newPassword = password
   .min(passwordRules.minLength, refuseWith('PASSWORD_TOO_SHORT'))

@@ -54,6 +54,9 @@
     order: 1;
     width: 100%;
     margin-left: 0;
+    & a {
+      padding-inline: 0.375rem;
+    }
   }
 }
 .tools {

@@ -10,6 +10,8 @@ interface DialogProps {
   side?: boolean;
   /** Room for a page or a photo. */
   wide?: boolean;
+  /** False where a stray click would lose what was typed or shown. */
+  closeOnClickOutside?: boolean;
   children: ReactNode;
 }
 

@@ -4,6 +4,7 @@ import { NotSignedIn, parseInput, Refusal, refusal } from '../../refusal.ts';
 import type { Services } from '../../services.ts';
 import { portalCheck } from '../portal/index.ts';
 import { voidPasswordCodes } from './accounts.ts';
+import { admitted } from './hasher.ts';
 import { checkPassword, hashPassword, liftLock } from './passwords.ts';
 
 /** To someone who is signed in, only the password can be wrong, and no sign-in is locked. */
@@ -34,12 +35,14 @@ export async function confirmPassword(
       .executeTakeFirstOrThrow(() => new NotSignedIn()),
   );
   const { number, passwordHash } = account;
-  await checkPassword(services, {
-    lockKey: confirmationLock(number),
-    password,
-    account: passwordHash === null ? undefined : { passwordHash },
-    portal: passwordHash === null ? portalCheck(services, number, password) : undefined,
-  }).catch(asConfirmation);
+  await admitted(() =>
+    checkPassword(services, {
+      lockKey: confirmationLock(number),
+      password,
+      account: passwordHash === null ? undefined : { passwordHash },
+      portal: passwordHash === null ? portalCheck(services, number, password) : undefined,
+    }),
+  ).catch(asConfirmation);
   return number;
 }
 

@@ -6,7 +6,7 @@ import { openAccountWithoutPassword } from './accounts.ts';
 import { asGuessFrom, checkPassword } from './passwords.ts';
 import { startSignIn, type Client } from './sign-ins.ts';
 
-export async function signIn(services: Services, input: { password: string }, client: Client) {
+export async function signIn(services: Services, input: unknown, client: Client) {
   const form = parseInput(signInForm, input);
   const { database } = services;
 
@@ -22,8 +22,7 @@ export async function signIn(services: Services, input: { password: string }, cl
         .executeTakeFirst(),
     );
     const lockKey = `customer ${account?.number ?? form.login}`;
-    // The portal stored the password as it was typed, not in our normal form.
-    const portal = portalCheck(services, form.login, input.password);
+    const portal = portalCheck(services, form.login, form.password);
     return checkPassword(services, { lockKey, password: form.password, account, portal });
   });
   return database.transaction({ role: 'access' }, async (tx) => {

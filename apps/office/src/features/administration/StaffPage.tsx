@@ -87,6 +87,7 @@ export function StaffPage({ viewerId }: { viewerId: string }) {
         {staff?.length === staffListed && <Aside>{t('narrow', { number: staffListed })}</Aside>}
       </Card>
       <Dialog
+        closeOnClickOutside={false}
         title={editing?.member?.name ?? t('addStaff')}
         opened={Boolean(editing)}
         onClose={() => finish()}
@@ -98,7 +99,12 @@ export function StaffPage({ viewerId }: { viewerId: string }) {
           </Stack>
         )}
       </Dialog>
-      <Dialog title={t('temporary')} opened={Boolean(credentials)} onClose={() => finish()}>
+      <Dialog
+        closeOnClickOutside={false}
+        title={t('temporary')}
+        opened={Boolean(credentials)}
+        onClose={() => finish()}
+      >
         {credentials && <TemporaryPassword {...credentials} onDone={() => finish()} />}
       </Dialog>
     </Page>

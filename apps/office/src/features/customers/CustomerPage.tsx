@@ -13,17 +13,17 @@ import { CustomerItems } from '../work-queue/index.ts';
 import styles from './customers.module.css';
 import { useTexts } from './texts.ts';
 
-const nameQuery = graphql(`
-  query CustomerName($id: ID!) {
+const existsQuery = graphql(`
+  query CustomerExists($id: ID!) {
     customer(id: $id) {
-      name
+      id
     }
   }
 `);
 
 export function CustomerPage({ id }: { id: string }) {
   const t = useTexts();
-  const live = useLive(useCallback(() => read(nameQuery, { id }), [id]));
+  const live = useLive(useCallback(() => read(existsQuery, { id }), [id]));
   const customer = live.data?.customer;
 
   return (

@@ -4,7 +4,7 @@ export const useTexts = defineTexts('staff', {
   en: {
     product: 'Agency back office',
     signIn: 'Sign in',
-    intro: 'Use the account that your administrator gave you.',
+    intro: 'Use your work account.',
     email: 'E-mail',
     password: 'Password',
     showPassword: 'Show what I typed',
