@@ -6,7 +6,7 @@ create table letters (
   -- A letter goes with its code, once that is spent or voided.
   code_id uuid,
   created_at timestamptz(3) not null,
-  -- The PDF, encrypted. It is the only copy of the code, and is dropped once it is on paper.
+  -- The text, encrypted. It is the only copy of the code, and is dropped once it is on paper.
   content text,
   downloaded_at timestamptz,
   printed_at timestamptz,

@@ -1,7 +1,7 @@
 import { dayAt } from '@insurance/domain/calendar';
 import { formats } from '@insurance/domain/formats';
 import { queueLetter } from '../features/letters/index.ts';
-import { renderLetter } from '../pdf/letter.ts';
+import type { Letter } from '../pdf/letter.ts';
 import type { CodeSender } from '../ports.ts';
 import { today, type Services } from '../services.ts';
 
@@ -16,7 +16,7 @@ export function letterCodeSender(
     async notify(notice) {
       if (notice.channel !== 'POST') throw new Error(`No ${notice.channel} gateway is set`);
       const { id, recipient, subject, text } = notice;
-      const pdf = await renderLetter(insurer, {
+      const letter: Letter = {
         recipient,
         date: formats.de.day(today(services)),
         subject: subject.de,
@@ -26,15 +26,15 @@ export function letterCodeSender(
           { heading: 'In English' },
           { paragraph: text.en },
         ],
-      });
-      await queueLetter(services, { id, customerId: notice.customerId, purpose: 'NOTICE', pdf });
+      };
+      await queueLetter(services, { id, customerId: notice.customerId, purpose: 'NOTICE', letter });
     },
     async send(delivery) {
       if (delivery.channel !== 'POST') throw new Error('No SMS gateway is set');
       const { id, code, recipient, customerNumber, expiresAt } = delivery;
       // The code runs out during its last day, so the letter promises only the day before.
       const lastFullDay = dayAt(new Date(expiresAt.getTime() - 86_400_000), insurer.timeZone);
-      const pdf = await renderLetter(insurer, {
+      const letter: Letter = {
         recipient,
         date: formats.de.day(today(services)),
         subject:
@@ -61,9 +61,9 @@ export function letterCodeSender(
             paragraph: `Open our app, choose “I have a code” and enter your customer number and the code above by ${formats.en.day(lastFullDay)}. Never share the code. If you did not ask for one, please destroy this letter.`,
           },
         ],
-      });
+      };
       const purpose = delivery.purpose === 'RESET' ? 'RESET' : 'ACTIVATION';
-      await queueLetter(services, { id, customerId: delivery.customerId, purpose, pdf });
+      await queueLetter(services, { id, customerId: delivery.customerId, purpose, letter });
     },
   };
 }

@@ -60,7 +60,7 @@ const opensFile = (type: string, field: string) =>
 /** Puts the role check and the audit record in front of the resolvers, so none can forget them. */
 export function guarded(schema: GraphQLSchema) {
   for (const type of Object.values(schema.getTypeMap()).filter(isObjectType)) {
-    for (const field of Object.values(type.getFields())) {
+    for (const field of Object.values(type.getFields()) as Field[]) {
       if (opensFile(type.name, field.name)) audit(field);
       restrict(type.name, field);
     }

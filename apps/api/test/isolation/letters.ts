@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { PDFDocument } from '@cantoo/pdf-lib';
 import { queueLetter } from '../../src/features/letters/index.ts';
 import { act, downloadLetters } from '../administration.ts';
 
 export async function fill({ customer: { customerId } }, api) {
   const id = randomUUID();
-  const pdf = await (await PDFDocument.create()).save();
-  await queueLetter(api.services, { id, customerId, purpose: 'NOTICE', pdf });
+  const letter = { date: '01.02.2027', subject: 'Mitteilung', blocks: [] };
+  await queueLetter(api.services, { id, customerId, purpose: 'NOTICE', letter });
   return id;
 }
 

@@ -4,11 +4,11 @@ import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import { Overloaded } from '../../refusal.ts';
 
-// Hashing shares Node's thread pool with the check of every token, so it gets half of it at most.
-const threads = Math.min(availableParallelism(), Number(process.env.UV_THREADPOOL_SIZE) || 4);
-const inTurn = pLimit(Math.max(1, Math.floor(threads / 2)));
+// A quarter of the cores, and half of Node's thread pool, in which every token is checked too.
+const poolSize = Number(process.env.UV_THREADPOOL_SIZE) || 4;
+const inTurn = pLimit(Math.max(1, Math.floor(Math.min(availableParallelism() / 4, poolSize / 2))));
 
-/** About a second's work. */
+/** A second or two of work. */
 export const maxWaiting = 64;
 let waiting = 0;
 

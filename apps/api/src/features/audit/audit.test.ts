@@ -169,7 +169,9 @@ describe('a letter that the agency orders', () => {
     await act(admin, 'confirmPrinted', { ids });
     expect(await lettersToPrint(admin)).toEqual(letters);
     for (const { content } of await api.sql('select content from letters')) {
-      expect(Buffer.from(content.split('.').at(-1), 'base64url').toString()).not.toContain('%PDF');
+      expect(Buffer.from(content.split('.').at(-1), 'base64url').toString()).not.toContain(
+        'Kundennummer',
+      );
     }
 
     const text = textOf(await downloadLetters(admin, ids));

@@ -1,9 +1,11 @@
+import { setImmediate as afterOtherRequests } from 'node:timers/promises';
 import { rowId } from '@insurance/domain/fields';
 import { lettersPerBatch } from '@insurance/domain/staff-rules';
 import { z } from 'zod';
 import type { Staff } from '../../db/actors.ts';
 import type { Transaction } from '../../db/database.ts';
 import { seal, unseal } from '../../installation/keys.ts';
+import { renderLetter, type Letter } from '../../pdf/letter.ts';
 import { parseInput, refusal } from '../../refusal.ts';
 import type { Services } from '../../services.ts';
 import { recordAudit } from '../audit/index.ts';
@@ -14,19 +16,22 @@ interface NewLetter {
   id: string;
   customerId: string;
   purpose: LetterTables['letters']['purpose'];
-  pdf: Uint8Array;
+  letter: Letter;
 }
 
 const placeOf = (id: string) => `letter ${id}`;
 
-/** A second letter with the same id replaces the first, whose code no longer works. */
+/**
+ * A second letter with the same id replaces the first, whose code no longer works. It is typeset
+ * only for printing: that stalls the server long enough to show a stranger that their request matched.
+ */
 export function queueLetter(
   { database, keys }: Pick<Services, 'database' | 'keys'>,
-  { id, customerId, purpose, pdf }: NewLetter,
+  { id, customerId, purpose, letter }: NewLetter,
 ) {
   return database.transaction({ role: 'jobs' }, async ({ db, now }) => {
     const unprinted = {
-      content: seal(keys, now, placeOf(id), pdf),
+      content: seal(keys, now, placeOf(id), Buffer.from(JSON.stringify(letter))),
       downloaded_at: null,
       printed_at: null,
     };
@@ -50,7 +55,8 @@ const waiting = ({ db }: Transaction, input: unknown) =>
     .returning(['id as subjectId', 'customer_id as customerId']);
 
 /** One PDF of the letters, oldest first. They stay in the queue, since a printer can jam. */
-export async function downloadLetters({ database, keys }: Services, staff: Staff, input: unknown) {
+export async function downloadLetters(services: Services, staff: Staff, input: unknown) {
+  const { database, keys, insurer } = services;
   const letters = await database.transaction(staff, async (tx) => {
     const found = await waiting(tx, input)
       .set({ downloaded_at: tx.now })
@@ -68,8 +74,10 @@ export async function downloadLetters({ database, keys }: Services, staff: Staff
   const { PDFDocument } = await import('@cantoo/pdf-lib');
   const joined = await PDFDocument.create();
   for (const { subjectId, content } of letters) {
-    const letter = await PDFDocument.load(unseal(keys, placeOf(subjectId), content));
-    const pages = await joined.copyPages(letter, letter.getPageIndices());
+    await afterOtherRequests();
+    const letter = JSON.parse(unseal(keys, placeOf(subjectId), content).toString()) as Letter;
+    const pdf = await PDFDocument.load(await renderLetter(insurer, letter));
+    const pages = await joined.copyPages(pdf, pdf.getPageIndices());
     for (const page of pages) joined.addPage(page);
   }
   return joined.save();
