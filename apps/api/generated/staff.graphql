@@ -101,12 +101,15 @@ type Attachment {
 }
 
 enum AuditAction {
+  ACCOUNT_ERASED
   AGENCY_ADDED
   AGENCY_CHANGED
   CHANGE_CONFIRMED
   CHANGE_REJECTED
   DEBIT_FILE_CREATED
   DEBIT_FILE_DOWNLOADED
+  DELETION_CONFIRMED
+  DELETION_REQUESTED
   DOCUMENT_PUBLISHED
   DOCUMENT_RETRACTED
   FILE_OPENED
@@ -243,6 +246,13 @@ enum ClaimStep {
   SETTLE
   START_REVIEW
   SUBMIT
+}
+
+input CompleteDeletionInput {
+  """The others are kept as business letters."""
+  eraseThreadIds: [ID!]!
+  seenVersion: Int!
+  workItemId: ID!
 }
 
 type Contract {
@@ -417,6 +427,21 @@ input DecideProfileChangeInput {
   workItemId: ID!
 }
 
+type Deletion {
+  conversations: [DeletionConversation!]!
+  dueAt: DateTime!
+  erasedAt: DateTime
+  requestedAt: DateTime!
+}
+
+type DeletionConversation {
+  """Documents were sent in it."""
+  hasReceipt: Boolean!
+  id: ID!
+  subject: String!
+  updatedAt: DateTime!
+}
+
 input DispatchHelpInput {
   """From now until help is expected."""
   minutes: Int!
@@ -575,6 +600,7 @@ type Mutation {
   addStaff(input: StaffInput!): CredentialsOutcome!
   changeAgency(input: AgencyInput!): Outcome!
   changeStaff(id: ID!, input: StaffInput!): Outcome!
+  completeDeletion(input: CompleteDeletionInput!): WorkItemOutcome!
   confirmPrinted(ids: [ID!]!): Outcome!
   confirmRefund(input: PurchaseWorkInput!): WorkItemOutcome!
   createDebitFile: DebitFileOutcome!
@@ -904,6 +930,7 @@ type WorkItem {
   assistanceCase: AssistanceCase
   claim: Claim
   customer: Customer!
+  deletion: Deletion
   id: ID!
   kind: WorkKind!
   legalRequest: LegalRequest
@@ -939,6 +966,7 @@ type WorkItemOutcome {
 enum WorkKind {
   ASSISTANCE
   CLAIM
+  DELETION
   LEGAL
   MESSAGE
   PROFILE_CHANGE

@@ -9,11 +9,14 @@ import { dropOldQuotes, remindOfRenewals } from './features/cover/index.ts';
 import { removeStoredFiles, sweepUploads } from './features/files/index.ts';
 import { sendPush } from './features/notifications/index.ts';
 import { notifyOldContact, updateAccountAccess } from './features/profile/index.ts';
+import { eraseAccount, eraseExpired } from './features/privacy/index.ts';
 import type { Installation } from './installation/open.ts';
 import type { Clock } from './ports.ts';
 import type { Adapters, Services } from './services.ts';
 
 const allJobs: Job<Services, object>[] = [
+  eraseAccount,
+  eraseExpired,
   sweepUploads,
   removeStoredFiles,
   sendCode,

@@ -35,6 +35,7 @@ export function useApi({ adapters = {} } = {}) {
   const api = {
     url: '',
     services: undefined,
+    filesFolder: '',
     /** What the code sender was given, oldest first. */
     sentCodes: [],
     sentNotices: [],
@@ -66,6 +67,7 @@ export function useApi({ adapters = {} } = {}) {
     vi.useFakeTimers({ toFake: ['Date'], shouldAdvanceTime: true });
     const seeded = inject('seeded');
     const files = await temporaryFolder();
+    api.filesFolder = files;
     await cp(join(seeded.folder, 'files'), files, { recursive: true });
     const copy = await copyOfSeededDatabase(seeded);
     connection = copy.connection;

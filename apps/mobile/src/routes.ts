@@ -34,6 +34,8 @@ export type Routes = {
   Documents: undefined;
   /** For a file that is not on the server, use `useShowFile` of the documents feature. */
   Viewer: { kind: 'document' | 'attachment' | 'local'; id: string };
+  StaffAccess: undefined;
+  Deletion: undefined;
   AccidentStatement: undefined;
   Claim: { id: string };
   NewClaim: { contractId?: string; draftId?: string } | undefined;

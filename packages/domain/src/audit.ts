@@ -21,6 +21,9 @@ export const auditActions = [
   'SECOND_FACTOR_ENROLLED',
   'AGENCY_ADDED',
   'AGENCY_CHANGED',
+  'DELETION_REQUESTED',
+  'DELETION_CONFIRMED',
+  'ACCOUNT_ERASED',
   'KEYS_ROTATED',
 ] as const;
 

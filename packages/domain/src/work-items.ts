@@ -6,6 +6,7 @@ export const workKinds = [
   'LEGAL',
   'TAG',
   'REFUND',
+  'DELETION',
 ] as const;
 export type WorkKind = (typeof workKinds)[number];
 
@@ -49,6 +50,6 @@ export function stateAfter(state: WorkState, action: WorkAction): WorkState | un
 }
 
 /** These follow their subject's own steps: closing one by hand would leave the customer unanswered. */
-const decidedKinds: readonly WorkKind[] = ['CLAIM', 'PROFILE_CHANGE', 'TAG', 'REFUND'];
+const decidedKinds: readonly WorkKind[] = ['CLAIM', 'PROFILE_CHANGE', 'TAG', 'REFUND', 'DELETION'];
 
 export const canMoveByHand = (kind: WorkKind) => !decidedKinds.includes(kind);

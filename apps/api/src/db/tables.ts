@@ -13,6 +13,7 @@ import type { OpeningPeriod } from '@insurance/domain/opening-hours';
 import type { PushPayload, PushPlatform } from '@insurance/domain/push';
 import type { Desk, StaffRole } from '@insurance/domain/staff-rules';
 import type { WorkKind, WorkState } from '@insurance/domain/work-items';
+import type { PrivacyTables } from '../features/privacy/tables.ts';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 import type { AccessTables } from '../features/access/tables.ts';
 import type { AccountTables } from '../features/accounts/tables.ts';
@@ -35,6 +36,7 @@ interface CustomerRow {
 
 export interface Tables
   extends
+    PrivacyTables,
     LegalTables,
     AssistanceTables,
     AccountTables,

@@ -10,6 +10,7 @@ import '../features/inbox/customer-schema.ts';
 import '../features/insurer/customer-schema.ts';
 import '../features/legal/customer-schema.ts';
 import '../features/notifications/customer-schema.ts';
+import '../features/privacy/customer-schema.ts';
 import '../features/profile/customer-schema.ts';
 import '../features/service-card/customer-schema.ts';
 import type { SignedInCustomer } from '../db/actors.ts';

@@ -11,6 +11,7 @@ import '../features/inbox/staff-schema.ts';
 import '../features/insurer/staff-schema.ts';
 import '../features/legal/staff-schema.ts';
 import '../features/letters/staff-schema.ts';
+import '../features/privacy/staff-schema.ts';
 import '../features/profile/staff-schema.ts';
 import '../features/staff/administration-schema.ts';
 import '../features/staff/staff-schema.ts';

@@ -25,3 +25,5 @@ export { ThreadScreen } from '../features/inbox/ThreadScreen';
 export { LegalRequestScreen } from '../features/legal/LegalRequestScreen';
 export { LegalScreen } from '../features/legal/LegalScreen';
 export { ServiceCardScreen } from '../features/service-card/ServiceCardScreen';
+export { DeletionScreen } from '../features/privacy/DeletionScreen';
+export { StaffAccessScreen } from '../features/privacy/StaffAccessScreen';

@@ -52,6 +52,8 @@ export const signedInScreens: StackScreen[] = [
     path: 'accident-statement',
     component: later('AccidentStatementScreen'),
   },
+  { name: 'StaffAccess', path: 'profile/staff-access', component: later('StaffAccessScreen') },
+  { name: 'Deletion', path: 'profile/deletion', component: later('DeletionScreen') },
   { name: 'Contract', path: 'contracts/:id', component: later('ContractScreen') },
   { name: 'Documents', path: 'documents', component: later('DocumentsScreen') },
   { name: 'Viewer', path: 'view/:kind/:id', component: later('ViewerScreen') },

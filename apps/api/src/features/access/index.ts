@@ -4,4 +4,5 @@ export { countCodeRequest } from './code-limits.ts';
 export { confirmPassword } from './own-password.ts';
 export { orderCode, sendCode } from './codes.ts';
 export { asGuessFrom, checkPassword, hashPassword, liftLock } from './passwords.ts';
+export { endAllSignIns } from './sign-ins.ts';
 export { confirmSignIn, identifyCustomer } from './tokens.ts';

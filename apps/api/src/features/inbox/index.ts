@@ -1,4 +1,5 @@
 export { markReadUpTo } from './mark-read.ts';
 export { reply } from './reply.ts';
 export { sendDocument } from './send-document.ts';
-export { sendMessage } from './send-message.ts';
+export { appendMessage } from './append-message.ts';
+export { sendMessage, startThread } from './send-message.ts';

@@ -28,7 +28,7 @@ interface CustomerMessage {
 
 const messageInput = messageWithFilesForm.safeExtend({ threadId: rowId.nullish() });
 
-async function startThread({ db, now }: Transaction, customerId: string, subject: string) {
+export async function startThread({ db, now }: Transaction, customerId: string, subject: string) {
   return db
     .insertInto('threads')
     .values({ customer_id: customerId, subject, updated_at: now })

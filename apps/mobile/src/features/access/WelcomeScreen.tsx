@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
 import { StatementButtons } from '../profile';
 import { EmergencyHelp } from '../assistance';
+import { DeletionConfirmation } from '../privacy';
 import { DemoSignIns } from './DemoSignIns';
 import { useAccessTexts } from './texts';
 
@@ -24,6 +25,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   return (
     <Frame>
       <Scroll>
+        <DeletionConfirmation />
         <View style={styles.hero}>
           <View style={styles.watermark}>
             <Mark size={300} ink="onBrand" ground="brand" />

@@ -6,6 +6,7 @@ import { TabScreen } from '../../ui/Screen';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { LockToggle } from '../lock';
+import { YourData } from '../privacy';
 import { SignOutButton } from '../unsent-work';
 import { Details } from './Details';
 import { Settings } from './Settings';
@@ -31,6 +32,7 @@ export function ProfileScreen() {
         </RowGroup>
       </Section>
       <Settings />
+      <YourData />
       <Section title={t('legal')}>
         <StatementRows />
       </Section>

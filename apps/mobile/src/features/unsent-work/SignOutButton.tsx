@@ -8,7 +8,7 @@ import { useUnsentTexts } from './texts';
 import { useUnsentWork } from './use-unsent-work';
 
 /** Names what signing out would destroy, if anything. Children go below the list. */
-function UnsentWorkNotice({ children }: PropsWithChildren) {
+export function UnsentWorkNotice({ children }: PropsWithChildren) {
   const t = useUnsentTexts();
   const unsent = useUnsentWork();
   if (unsent.length === 0) return null;

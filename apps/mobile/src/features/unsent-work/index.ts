@@ -1,1 +1,1 @@
-export { SignOutButton } from './SignOutButton';
+export { SignOutButton, UnsentWorkNotice } from './SignOutButton';

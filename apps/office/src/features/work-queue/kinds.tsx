@@ -40,6 +40,12 @@ import {
   changeSummary,
   summariseChange,
 } from '../profile/index.ts';
+import {
+  deletionDetail,
+  DeletionSheet,
+  deletionSummary,
+  summariseDeletion,
+} from '../privacy/index.ts';
 
 // The one place that knows the kinds of work item. Each adds its two fragments and its entry in
 // `kinds`.
@@ -54,9 +60,18 @@ export const kindSummaries = graphql(
       ...CaseFields
       ...PurchaseFields
       ...LegalSummary
+      ...DeletionSummary
     }
   `,
-  [claimSummary, changeSummary, conversationSummary, caseFields, purchaseFields, legalSummary],
+  [
+    deletionSummary,
+    claimSummary,
+    changeSummary,
+    conversationSummary,
+    caseFields,
+    purchaseFields,
+    legalSummary,
+  ],
 );
 
 /** Fetched with the item's version, so a clerk never confirms a version without seeing its content. */
@@ -70,9 +85,18 @@ export const kindDetails = graphql(
       ...CaseFields
       ...PurchaseFields
       ...LegalDetail
+      ...DeletionDetail
     }
   `,
-  [claimDetail, changeDetail, conversationDetail, caseFields, purchaseFields, legalDetail],
+  [
+    deletionDetail,
+    claimDetail,
+    changeDetail,
+    conversationDetail,
+    caseFields,
+    purchaseFields,
+    legalDetail,
+  ],
 );
 
 type Summarised = ResultOf<typeof kindSummaries>;
@@ -125,6 +149,10 @@ const kinds: Record<Summarised['kind'], Kind> = {
       timeline: <RefundSheet item={item} />,
       composer: <ConfirmRefund work={work} />,
     }),
+  },
+  DELETION: {
+    summary: summariseDeletion,
+    view: (item, work) => ({ timeline: <DeletionSheet item={item} work={work} />, composer: null }),
   },
   MESSAGE: {
     summary: summariseConversation,

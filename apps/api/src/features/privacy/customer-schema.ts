@@ -1,0 +1,67 @@
+import { chooseLanguage } from '@insurance/domain/formats';
+import type { Limit } from '../../db/limits.ts';
+import { outcome } from '../../graphql/builder.ts';
+import { builder } from '../../graphql/customer-builder.ts';
+import { page, pageArgs } from '../../graphql/pages.ts';
+import { connectionType, outcomeType } from '../../graphql/wrappers.ts';
+import { refusal } from '../../refusal.ts';
+import { requestDeletion } from './deletion.ts';
+import { downloadData } from './download.ts';
+import { deletionRequests, fileOpenings } from './queries.ts';
+
+const StaffAccess = builder.objectRef<{ id: string; at: string }>('StaffAccess').implement({
+  description:
+    "A member of staff opened the customer's file. One entry covers a quarter of an hour.",
+  fields: (t) => ({ id: t.exposeID('id'), at: t.expose('at', { type: 'DateTime' }) }),
+});
+const StaffAccessConnection = connectionType(builder, StaffAccess);
+
+const DataDownload = builder.objectRef<{ json: string }>('DataDownload').implement({
+  fields: (t) => ({ json: t.exposeString('json') }),
+});
+const DataDownloadOutcome = outcomeType(builder, 'download', DataDownload);
+
+const downloads: Limit = { name: 'data-downloads', count: 10, seconds: 3600 };
+
+builder.objectFields('Customer', (t) => ({
+  staffAccess: t.field({
+    type: StaffAccessConnection,
+    args: pageArgs(t.arg),
+    resolve: ({ customerId }, args, { read }) =>
+      page(args, (keyset) => read.all(fileOpenings, { customerId, ...keyset })),
+  }),
+  deletionRequestedAt: t.field({
+    type: 'DateTime',
+    nullable: true,
+    description: 'Set while a deletion request is open.',
+    resolve: async (customer, _args, { read }) =>
+      (await read.all(deletionRequests, customer)).find(({ erasedAt }) => !erasedAt)?.requestedAt,
+  }),
+}));
+
+builder.mutationFields((t) => ({
+  requestDeletion: t.field({
+    type: 'Outcome',
+    description: "Writes to the agency, and ends all of the customer's sign-ins.",
+    args: { language: t.arg.string({ description: 'Of that message: de, the default, or en.' }) },
+    resolve: (_root, { language }, context) =>
+      outcome(() =>
+        context.write((tx) =>
+          requestDeletion(tx, context.caller.customerId, chooseLanguage([language ?? 'de'])),
+        ),
+      ),
+  }),
+  downloadData: t.field({
+    type: DataDownloadOutcome,
+    resolve: (_root, _args, context) =>
+      outcome(async () => {
+        const { customerId } = context.caller;
+        const { allowed, retryAfterSeconds } = await context.services.limits.take(
+          downloads,
+          customerId,
+        );
+        if (!allowed) throw refusal('TOO_MANY_REQUESTS', undefined, retryAfterSeconds);
+        return { json: await context.write((tx) => downloadData(tx, customerId)) };
+      }),
+  }),
+}));

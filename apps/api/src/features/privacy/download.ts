@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import type { Transaction } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
+
+/** Keys and hashes. They say nothing about the customer, and some would open a door. */
+const secrets = ['customer_id', 'key', 'upload_hash', 'link_key'];
+
+/** For each table of a customer's, the columns in the download, or why it has none. */
+export const downloaded: Partial<Record<keyof Tables, '*' | string[] | { leftOut: string }>> = {
+  customers: '*',
+  accounts: ['login_email', 'unconfirmed_email', 'unconfirmed_phone'],
+  sign_ins: ['device_name', 'own_device', 'created_at', 'refreshed_at'],
+  bank_accounts: '*',
+  profile_changes: '*',
+  contracts: '*',
+  service_cards: '*',
+  documents: '*',
+  files: '*',
+  attachments: '*',
+  threads: '*',
+  messages: '*',
+  claims: '*',
+  claim_events: '*',
+  assistance_cases: '*',
+  legal_requests: '*',
+  quotes: '*',
+  purchases: '*',
+  mandates: '*',
+  debits: '*',
+  account_entries: '*',
+  deletion_requests: '*',
+  audit_log: ['at', 'action'],
+  codes: { leftOut: 'secret' },
+  letters: { leftOut: 'secret' },
+  push_devices: { leftOut: 'secret' },
+  stored_pushes: { leftOut: 'ids only' },
+  client_writes: { leftOut: 'ids only' },
+  work_items: { leftOut: 'ids only' },
+};
+
+/** All that is stored about the customer, as JSON text, read under their own role. */
+export async function downloadData({ db, now }: Transaction, customerId: string) {
+  const parts = Object.entries(downloaded).flatMap(([table, columns]) => {
+    if (typeof columns === 'object' && 'leftOut' in columns) return [];
+    const list = columns === '*' ? sql`*` : sql.join(columns.map((column) => sql.ref(column)));
+    return sql`(select coalesce(jsonb_agg(to_jsonb(own) - ${secrets}::text[]), '[]') from (
+      select ${list} from ${sql.table(table)}
+      where ${sql.ref(table === 'customers' ? 'id' : 'customer_id')} = ${customerId}
+    ) own) as ${sql.id(table)}`;
+  });
+  const { rows } = await sql<object>`select ${sql.join(parts)}`.execute(db);
+  return JSON.stringify({ created_at: now, ...rows[0] }, null, 2);
+}

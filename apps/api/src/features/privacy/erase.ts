@@ -1,0 +1,95 @@
+import { retentionYears } from '@insurance/domain/privacy-rules';
+import { sql } from 'kysely';
+import { DateTime } from 'luxon';
+import type { Transaction } from '../../db/database.ts';
+import type { Job } from '../../db/jobs.ts';
+import type { Services } from '../../services.ts';
+import { recordAudit } from '../audit/index.ts';
+import { removeStoredFiles } from '../files/index.ts';
+import { erasureRules, type Scope } from './erasure-rules.ts';
+
+// No restricted role may delete a receipt, so these jobs run as the tables' owner, and each
+// statement names its customer.
+const owner = { role: 'operator' } as const;
+
+type Subject = Pick<Scope, 'customerId' | 'first' | 'threadIds'> & { erasedAt: Date };
+
+async function applyRules({ db, now, enqueue }: Transaction, zone: string, subject: Subject) {
+  const { customerId, erasedAt } = subject;
+  // Holds up the customer's own writes, so that none slips in between two rules.
+  await db.selectFrom('customers').select('id').where('id', '=', customerId).forUpdate().execute();
+
+  // What a customer who has registered anew has done since is not part of the request.
+  const keptFor = (years: number) => {
+    const expired = DateTime.fromJSDate(now, { zone }).startOf('year').minus({ years });
+    return new Date(Math.min(expired.toMillis(), erasedAt.getTime()));
+  };
+  const scope = {
+    ...subject,
+    booksBefore: keptFor(retentionYears.books),
+    lettersBefore: keptFor(retentionYears.letters),
+  };
+
+  for (const [table, { goes }] of Object.entries(erasureRules)) {
+    if (!goes) continue;
+    const { rows } = await sql<{ key: string }>`
+      delete from ${sql.table(table)} where customer_id = ${customerId} and (${goes(scope)})
+      ${table === 'files' ? sql`returning key` : sql``}`.execute(db);
+    if (rows.length > 0) enqueue(removeStoredFiles, { keys: rows.map(({ key }) => key) });
+  }
+}
+
+export const eraseAccount: Job<Services, { customerId: string; id: string; threadIds: string[] }> =
+  {
+    name: 'erase-account',
+    retries: 16,
+    run: ({ database, insurer }, { customerId, id, threadIds }) =>
+      database.transaction(owner, async (tx) => {
+        const open = await tx.db
+          .updateTable('deletion_requests')
+          .set({ erased_at: tx.now })
+          .where('customer_id', '=', customerId)
+          .where('id', '=', id)
+          .where('erased_at', 'is', null)
+          .returning('id')
+          .executeTakeFirst();
+        if (!open) return;
+        await applyRules(tx, insurer.timeZone, {
+          customerId,
+          threadIds,
+          first: true,
+          erasedAt: tx.now,
+        });
+        await recordAudit(tx, { action: 'ACCOUNT_ERASED', customerId, subjectId: id });
+      }),
+  };
+
+const customersPerJob = 100;
+
+/** Retention ends with a year, so one run a year would do. Monthly makes up for a missed one. */
+export const eraseExpired: Job<Services, { after?: string }> = {
+  name: 'erase-expired',
+  retries: 3,
+  schedule: '41 3 2 * *',
+  async run({ database, insurer }, { after = '00000000-0000-0000-0000-000000000000' }) {
+    const erased = await database.transaction({ role: 'jobs' }, async ({ db, enqueue }) => {
+      const page = await db
+        .selectFrom('deletion_requests')
+        .select((eb) => ['customer_id as customerId', eb.fn.max<Date>('erased_at').as('erasedAt')])
+        .where('erased_at', 'is not', null)
+        .where('customer_id', '>', after)
+        .groupBy('customer_id')
+        .orderBy('customer_id')
+        .limit(customersPerJob)
+        .execute();
+      const last = page[customersPerJob - 1];
+      if (last) enqueue(eraseExpired, { after: last.customerId });
+      return page;
+    });
+    for (const customer of erased) {
+      await database.transaction(owner, (tx) =>
+        applyRules(tx, insurer.timeZone, { ...customer, first: false, threadIds: [] }),
+      );
+    }
+  },
+};

@@ -1,0 +1,1 @@
+export { eraseAccount, eraseExpired } from './erase.ts';

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { useClient } from 'urql';
+import { request } from '../../api/client';
+import { graphql } from '../../api/graphql';
+import { useRefreshWithSync } from '../../api/sync';
+import { useOnline } from '../../api/transport';
+import { useLiveQuery } from '../../api/use-live-query';
+import { useFormats, useLanguage } from '../../language/language';
+import { signOut } from '../../session/session';
+import { Button } from '../../ui/Button';
+import { Card, RowGroup, Section } from '../../ui/Card';
+import { Choice } from '../../ui/Choice';
+import { SubmitNotice } from '../../ui/forms/Submit';
+import { useAction } from '../../ui/forms/use-action';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { UnsentWorkNotice } from '../unsent-work';
+import { useJustRequested } from './DeletionConfirmation';
+import { usePrivacyTexts } from './texts';
+
+const OpenDeletion = graphql(`
+  query OpenDeletion {
+    me {
+      id
+      deletionRequestedAt
+    }
+  }
+`);
+
+const RequestDeletion = graphql(`
+  mutation RequestDeletion($language: String!) {
+    requestDeletion(language: $language) {
+      problems {
+        code
+      }
+    }
+  }
+`);
+
+const lists = {
+  goes: ['goesAccount', 'goesDetails', 'goesRequests', 'goesMessages'],
+  stays: ['staysContracts', 'staysBooks', 'staysLetters', 'staysLog'],
+} as const;
+
+function Confirm() {
+  const t = usePrivacyTexts();
+  const client = useClient();
+  const language = useLanguage();
+  const online = useOnline();
+  const [understood, setUnderstood] = useState(false);
+  const { run, busy, failure } = useAction();
+
+  async function send() {
+    const { problems } = (await request(client, RequestDeletion, { language })).requestDeletion;
+    if (problems.length === 0) {
+      useJustRequested.setState(true, true);
+      await signOut();
+    }
+    return problems;
+  }
+
+  return (
+    <>
+      <Text>{t('next')}</Text>
+      <UnsentWorkNotice />
+      <RowGroup>
+        <Choice
+          role="checkbox"
+          label={t('understood')}
+          checked={understood}
+          onPress={() => setUnderstood(!understood)}
+        />
+      </RowGroup>
+      <SubmitNotice failure={failure} />
+      <Button
+        label={t('confirm')}
+        busy={busy}
+        disabled={!understood || !online}
+        onPress={() => run(send)}
+      />
+    </>
+  );
+}
+
+export function DeletionScreen() {
+  const t = usePrivacyTexts();
+  const format = useFormats();
+  const { data, refresh } = useLiveQuery(OpenDeletion, {});
+  useRefreshWithSync(refresh);
+  const requestedAt = data?.me.deletionRequestedAt;
+  return (
+    <Screen title={t('deletionTitle')}>
+      {requestedAt && (
+        <Notice tone="success" text={t('alreadyRequested', { day: format.dayOf(requestedAt) })} />
+      )}
+      <Notice tone="info" text={t('notCancelled')} />
+      {(['goes', 'stays'] as const).map((list) => (
+        <Section key={list} title={t(list)}>
+          <Card>
+            {lists[list].map((entry) => (
+              <Text key={entry}>{t(entry)}</Text>
+            ))}
+          </Card>
+        </Section>
+      ))}
+      {!requestedAt && <Confirm />}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { DeletionConfirmation } from './DeletionConfirmation';
+export { YourData } from './YourData';

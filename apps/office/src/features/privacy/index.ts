@@ -1,0 +1,2 @@
+export { DeletionSheet } from './DeletionSheet.tsx';
+export { deletionDetail, deletionSummary, summariseDeletion } from './queries.ts';

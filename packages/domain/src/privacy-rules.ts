@@ -1,0 +1,5 @@
+/** How long the law keeps a record, counted from the end of its year (§ 257 HGB, § 147 AO). */
+export const retentionYears = { books: 10, letters: 6 } as const;
+
+/** A deletion request is answered within this time (Art. 12 GDPR). */
+export const deletionDueMonths = 1;
