@@ -1,3 +1,4 @@
+import type { CoverProduct } from '@insurance/domain/contracts';
 import type { ProfilePart, StatementKind } from '@insurance/domain/profile-rules';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -25,6 +26,11 @@ export type Routes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Contract: { id: string };
+  BuyCover: undefined;
+  Cover: { product: CoverProduct };
+  Renewal: { contractId: string };
+  Withdraw: { contractId: string };
+  Accounts: undefined;
   RoadHelp: undefined;
   RoadRequest: undefined;
   RoadCase: { id: string };

@@ -1,22 +1,11 @@
 import { pdfFile, picture } from '@insurance/test-support/attachments';
 import { signInCustomer } from '@insurance/test-support/clients';
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setOnline } from '../src/api/transport';
 import { useSession } from '../src/session/session';
+import { pick } from './pick-date';
 import { picker } from './fakes/pickers';
 import { expectText, launch, openTab, press, signIn, type, usePhone } from './phone';
-
-// Like the real pickers, these report an instant, and iOS only when the value is changed.
-jest.mock('@react-native-community/datetimepicker', () => {
-  const { View } = jest.requireActual('react-native');
-  return {
-    __esModule: true,
-    default: (props) => <View testID="picker" {...props} />,
-    DateTimePickerAndroid: { open: jest.fn() },
-  };
-});
 
 const demo = usePhone();
 
@@ -34,15 +23,6 @@ async function attach(button, files) {
   await press(button);
   await expectText(files.at(-1).name);
   await waitFor(() => expect(screen.queryByText('Preparing your files…')).toBeNull());
-}
-
-async function pick(label, instant) {
-  await press(label);
-  if (Platform.OS === 'android') {
-    return act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, instant));
-  }
-  await fireEvent(screen.getByTestId('picker'), 'valueChange', {}, instant);
-  await press(label);
 }
 
 async function begin(description) {

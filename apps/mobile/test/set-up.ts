@@ -9,6 +9,7 @@ jest.mock('expo-location', () => require('./fakes/location'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-crypto', () => require('./fakes/crypto'));
 jest.mock('expo-file-system', () => require('./fakes/file-system'));
+jest.mock('@react-native-community/datetimepicker', () => require('./fakes/date-picker'));
 jest.mock('expo-image-picker', () => require('./fakes/pickers').imagePicker);
 jest.mock('expo-document-picker', () => require('./fakes/pickers').documentPicker);
 jest.mock('react-native-compressor', () => require('./fakes/compressor'));

@@ -1,4 +1,4 @@
-import { addDays, dateOf, toDay, type Day } from './calendar.ts';
+import { addDays, addMonths, type Day } from './calendar.ts';
 import type { ContractStatus, CoverProduct } from './contracts.ts';
 
 interface ProductRules {
@@ -23,10 +23,10 @@ export const coverRules = { quoteMinutes: 30, withdrawalDays: 14 };
 
 export const hasTag = (product: CoverProduct) => productRules[product].maxDays === null;
 
-export const latestStart = (today: Day) => toDay(dateOf(today).plus({ years: 1 }));
+export const latestStart = (today: Day) => addMonths(today, 12);
 
 /** An insurance year runs from 1 March, and is named after the year in which it begins. */
-export const insuranceYearOf = (day: Day) => dateOf(day).minus({ months: 2 }).year;
+const insuranceYearOf = (day: Day) => Number(day.slice(0, 4)) - (day.slice(5) < '03' ? 1 : 0);
 
 export const endOfInsuranceYear = (day: Day) => addDays(`${insuranceYearOf(day) + 1}-03-01`, -1);
 
@@ -38,10 +38,7 @@ export function tagColourOn(day: Day): TagColour {
 }
 
 /** In calendar months. Where the next month lacks the day, it ends with its last (§ 188 BGB). */
-function lastsAMonth(start: Day, end: Day) {
-  const next = dateOf(start).plus({ months: 1 });
-  return end >= addDays(toDay(next), next.day === dateOf(start).day ? -1 : 0);
-}
+const lastsAMonth = (start: Day, end: Day) => addDays(end, 1) >= addMonths(start, 1);
 
 /** The last day to withdraw from cover that is bought today. Under a month there is none. */
 export const lastWithdrawalDay = (today: Day, { start, end }: { start: Day; end: Day }) =>
@@ -63,12 +60,14 @@ export const canWithdraw = (
   { withdrawnAt, withdrawableUntil }: Pick<BoughtContract, 'withdrawnAt' | 'withdrawableUntil'>,
 ) => !withdrawnAt && withdrawableUntil !== null && today <= withdrawableUntil;
 
+export const isRenewed = ({ id }: BoughtContract, all: readonly BoughtContract[]) =>
+  all.some((other) => other.renewsId === id && !other.withdrawnAt);
+
 /** A tag can be renewed in its last month, February, and once. */
 export function isRenewalDue(today: Day, contract: BoughtContract, all: readonly BoughtContract[]) {
-  const { id, status, coverProduct, endDate } = contract;
+  const { status, coverProduct, endDate } = contract;
   if (!coverProduct || !hasTag(coverProduct) || status !== 'ACTIVE') return false;
-  if (endDate?.slice(0, 7) !== today.slice(0, 7)) return false;
-  return !all.some((other) => other.renewsId === id && !other.withdrawnAt);
+  return endDate?.slice(0, 7) === today.slice(0, 7) && !isRenewed(contract, all);
 }
 
 /** The contracts that already give this cover on one of the days. */

@@ -12,6 +12,7 @@ import {
   tagColourOn,
 } from './cover-rules.ts';
 import { problemsOf } from './fields.ts';
+import { importantDates } from './important-dates.ts';
 import { priceOf } from './tariffs.ts';
 
 const seeded = { seed: 20270106, numRuns: 300 };
@@ -177,5 +178,40 @@ test('a mandate needs an account that SEPA reaches', () => {
   expect(refusals(mandateForm, { iban: 'TR330006100519786457841326', accepted: false })).toEqual([
     'iban IBAN_NOT_SEPA',
     'accepted MANDATE_NOT_ACCEPTED',
+  ]);
+});
+
+test('the dates that matter are awaited answers, then all that ends within 30 days', () => {
+  const plain = { ...moped, coverProduct: null, withdrawableUntil: null };
+  const dates = importantDates('2027-02-10', {
+    contracts: [
+      { ...moped, withdrawableUntil: '2026-06-15' },
+      { ...moped, id: 'renewed', withdrawableUntil: null },
+      {
+        ...plain,
+        id: 'next',
+        renewsId: 'renewed',
+        startDate: '2027-03-01',
+        withdrawableUntil: '2027-02-10',
+      },
+      { ...plain, id: 'soon', endDate: '2027-03-12' },
+      { ...plain, id: 'later', endDate: '2027-03-13' },
+      { ...plain, id: 'open', endDate: null },
+    ],
+    cards: [
+      { id: 'card', validUntil: '2027-02-20' },
+      { id: 'expired', validUntil: '2027-02-09' },
+    ],
+    claims: [
+      { id: 'asked', state: 'INFO_REQUESTED' },
+      { id: 'quiet', state: 'IN_REVIEW' },
+    ],
+  });
+  expect(dates.map(({ id, day }) => `${day} ${id}`)).toEqual([
+    '2027-02-11 ANSWER-asked',
+    '2027-02-10 WITHDRAWAL-next',
+    '2027-02-20 CARD_ENDS-card',
+    '2027-02-28 RENEWAL-a',
+    '2027-03-12 COVER_ENDS-soon',
   ]);
 });

@@ -1,4 +1,5 @@
-import { dateOf, toDay, type Day } from './calendar.ts';
+import type { Day } from './calendar.ts';
+import { dateOf, toDay } from './wall-clock.ts';
 import type { ContractStatus } from './contracts.ts';
 import { cleanLine } from './text.ts';
 

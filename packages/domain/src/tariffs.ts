@@ -1,4 +1,5 @@
-import { countDays, dateOf, type Day } from './calendar.ts';
+import { countDays, type Day } from './calendar.ts';
+import { dateOf } from './wall-clock.ts';
 
 /** Amounts are net of insurance tax. */
 export type Tariff =

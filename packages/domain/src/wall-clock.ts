@@ -19,3 +19,10 @@ export function instantAt({ day, time }: WallClock, timeZone?: string): Date | n
   const moment = DateTime.fromISO(`${day}T${time}`, { zone: timeZone });
   return moment.isValid ? moment.toJSDate() : null;
 }
+
+/** For arithmetic on days, in UTC, where no clock changes. */
+export const dateOf = (day: Day) => DateTime.fromISO(day, { zone: 'utc' });
+export const toDay = (date: DateTime): Day => date.toISODate() ?? '';
+
+export const startOfDay = (day: Day, timeZone: string) =>
+  DateTime.fromISO(day, { zone: timeZone }).toJSDate();

@@ -1,4 +1,5 @@
-import { addDays, dateOf, type Day } from '@insurance/domain/calendar';
+import { addDays, type Day } from '@insurance/domain/calendar';
+import { dateOf } from '@insurance/domain/wall-clock';
 import { easter } from 'date-easter';
 
 /** The days on which TARGET, and so SEPA, settles. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { dayAt, startOfDay } from '@insurance/domain/calendar';
+import { dayAt } from '@insurance/domain/calendar';
+import { startOfDay } from '@insurance/domain/wall-clock';
 import { orderForm } from '@insurance/domain/cover-forms';
 import { hasTag, lastWithdrawalDay, productRules } from '@insurance/domain/cover-rules';
 import type { Language } from '@insurance/domain/formats';

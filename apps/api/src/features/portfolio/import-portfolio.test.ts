@@ -4,6 +4,7 @@ import { removeFolder, temporaryFolder } from '@insurance/test-support/demo';
 import { inventedContracts, writeGdvFile } from '@insurance/test-support/gdv';
 import { afterAll, expect, test } from 'vitest';
 import { submitClaim } from '../../../test/claiming.ts';
+import { buy } from '../../../test/cover-operations.ts';
 import { useApi } from '../../../test/harness.ts';
 import { gdvFile, importPortfolio } from './index.ts';
 
@@ -173,6 +174,20 @@ test('a contract moves to another customer without its documents', async () => {
   expect((await former(query)).me).toEqual({ contracts: [], documents: before.documents });
   const { claims } = (await former('{ me { claims { nodes { contractId contractNumber } } } }')).me;
   expect(claims.nodes).toEqual([{ contractId: null, contractNumber: number }]);
+});
+
+test('bought cover moves to another customer without its charge or its order', async () => {
+  await api.sql(`update customers set invented = false where number = '10000005'`);
+  const former = await api.customer('10000005');
+  const mandate = { iban: 'DE89370400440532013000', accepted: true };
+  const { number } = await buy(former, {}, { mandate });
+
+  const { changes } = await load([await file([{ number, holder: person('J2') }])]);
+
+  expect(changes.contracts).toMatchObject({ moved: 1 });
+  const { me } = await former('{ me { accountEntries { nodes { kind contractId } } } }');
+  expect(me.accountEntries.nodes).toEqual([{ kind: 'CHARGE', contractId: null }]);
+  expect(await api.sql('select contract_id from purchases')).toEqual([{ contract_id: null }]);
 });
 
 test('two imports at once add each row once', async () => {

@@ -1,17 +1,26 @@
 import { contractStatusTones } from '@insurance/tokens';
 import { useNavigation } from '@react-navigation/native';
+import { useToday } from '../../api/use-today';
 import { useFormats } from '../../language/language';
 import { LinkRow } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { IconTile } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { kindGlyphs, useContractName, type Contract } from './contract';
+import { glyphOf, useContractName, type Contract } from './contract';
 import { useContractTerms, useContractTexts } from './texts';
 
-export function StatusChip({ status }: Pick<Contract, 'status'>) {
+export function StatusChip({ contract }: { contract: Contract }) {
+  const t = useContractTexts();
   const terms = useContractTerms();
-  return <Chip label={terms.status[status]} tone={contractStatusTones[status]} />;
+  const format = useFormats();
+  const today = useToday();
+  const { status, startDate, withdrawnAt } = contract;
+  if (status === 'ACTIVE' && startDate > today) {
+    return <Chip label={t('startsOn', { day: format.day(startDate) })} tone="info" />;
+  }
+  const label = withdrawnAt ? t('withdrawn') : terms.status[status];
+  return <Chip label={label} tone={contractStatusTones[status]} />;
 }
 
 function Premium({ contract }: { contract: Contract }) {
@@ -32,11 +41,12 @@ function Premium({ contract }: { contract: Contract }) {
 export function ContractRow({ contract, brief }: { contract: Contract; brief?: boolean }) {
   const navigation = useNavigation();
   const nameOf = useContractName();
-  const { id, kind, status, number, insuredObject } = contract;
+  const today = useToday();
+  const { id, status, startDate, number, insuredObject } = contract;
   return (
     <LinkRow
       leading={
-        <IconTile glyph={kindGlyphs[kind]} colour={status === 'ENDED' ? 'muted' : 'brand'} />
+        <IconTile glyph={glyphOf(contract)} colour={status === 'ENDED' ? 'muted' : 'brand'} />
       }
       onPress={() => navigation.navigate('Contract', { id })}
     >
@@ -46,9 +56,9 @@ export function ContractRow({ contract, brief }: { contract: Contract; brief?: b
           {brief ? (insuredObject ?? number) : [number, insuredObject].filter(Boolean).join(' · ')}
         </Text>
       </Stack>
-      {!(brief && status === 'ACTIVE') && (
+      {!(brief && status === 'ACTIVE' && startDate <= today) && (
         <Row gap="s" wrap>
-          <StatusChip status={status} />
+          <StatusChip contract={contract} />
           {!brief && <Premium contract={contract} />}
         </Row>
       )}

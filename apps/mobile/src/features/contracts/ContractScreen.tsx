@@ -1,22 +1,24 @@
-import { space } from '@insurance/tokens';
+import { startOfDay } from '@insurance/domain/wall-clock';
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useInsurer } from '../../api/insurer';
 import { useSync } from '../../api/sync';
 import { useFormats } from '../../language/language';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/Button';
 import { FactRow, RowGroup, Section } from '../../ui/Card';
-import { Icon, IconTile } from '../../ui/Icon';
+import { IconTile } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
-import { Row, Stack } from '../../ui/Stack';
+import { Row } from '../../ui/Stack';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { ReportClaimButton } from '../claims';
+import { CoverNotices, CoverTerms } from '../cover';
 import { ContractDocuments } from '../documents';
-import { kindGlyphs, useContractName, type Contract } from './contract';
+import { glyphOf, useContractName, type Contract } from './contract';
 import { StatusChip } from './ContractRow';
 import { NoContract } from './ContractsScreen';
+import { Coverage } from './Coverage';
 import { useContractTerms, useContractTexts } from './texts';
 
 function Facts({ contract }: { contract: Contract }) {
@@ -24,12 +26,17 @@ function Facts({ contract }: { contract: Contract }) {
   const terms = useContractTerms();
   const format = useFormats();
   const amount = format.money(contract.annualPremiumCents);
+  const { coverStartsAt: at, startDate } = contract;
+  // Cover that was bought on its first day began at the order.
+  const zone = useInsurer()?.timeZone;
+  const beganAtOrder = at && zone && Date.parse(at) > startOfDay(startDate, zone).getTime();
+  const start = beganAtOrder ? `${format.dayOf(at)}, ${format.timeOf(at)}` : format.day(startDate);
   return (
     <Section title={t('details')}>
       <RowGroup>
         <FactRow label={t('number')} value={contract.number} />
         {contract.insuredObject && <FactRow label={t('insured')} value={contract.insuredObject} />}
-        <FactRow label={t('start')} value={format.day(contract.startDate)} />
+        <FactRow label={t('start')} value={start} />
         {contract.endDate && <FactRow label={t('end')} value={format.day(contract.endDate)} />}
         <FactRow
           label={t(contract.interval === 'SINGLE' ? 'singlePremium' : 'annualPremium')}
@@ -41,26 +48,6 @@ function Facts({ contract }: { contract: Contract }) {
   );
 }
 
-function CoverageLine({ name, limitCents, deductibleCents }: Contract['coverage'][number]) {
-  const t = useContractTexts();
-  const format = useFormats();
-  const terms = [
-    limitCents && t('limit', { amount: format.sum(limitCents) }),
-    deductibleCents && t('deductible', { amount: format.sum(deductibleCents) }),
-  ];
-  return (
-    <Row gap="m" accessible style={{ paddingHorizontal: space.l, paddingVertical: space.m }}>
-      <Icon glyph={Check} colour="brand" />
-      <Stack fill>
-        <Text>{name}</Text>
-        <Text size="small" colour="muted" figures>
-          {terms.filter(Boolean).join(' · ') || t('included')}
-        </Text>
-      </Stack>
-    </Row>
-  );
-}
-
 function ContractDetail({ contract }: { contract: Contract }) {
   const t = useContractTexts();
   const terms = useContractTerms();
@@ -68,22 +55,16 @@ function ContractDetail({ contract }: { contract: Contract }) {
   return (
     <>
       <Row gap="m" wrap>
-        <IconTile glyph={kindGlyphs[contract.kind]} />
+        <IconTile glyph={glyphOf(contract)} />
         {contract.product && <Text colour="muted">{terms.kind[contract.kind]}</Text>}
-        <StatusChip status={contract.status} />
+        <StatusChip contract={contract} />
       </Row>
+      {contract.coverProduct && <CoverNotices contract={contract} />}
       <ReportClaimButton contract={contract} />
       <Facts contract={contract} />
-      {contract.coverage.length > 0 && (
-        <Section title={t('cover')}>
-          <RowGroup>
-            {contract.coverage.map((line) => (
-              <CoverageLine key={line.name} {...line} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <Coverage lines={contract.coverage} />
       <ContractDocuments contractId={contract.id} />
+      {contract.coverProduct && <CoverTerms contract={contract} />}
       <Button
         kind="secondary"
         glyph={MessageCircle}

@@ -1,14 +1,19 @@
-import type { ContractKind } from '@insurance/domain/contracts';
+import type { ContractKind, CoverProduct } from '@insurance/domain/contracts';
+import { coverTerms } from '@insurance/domain/cover-texts';
 import Bandage from 'lucide-react-native/icons/bandage';
 import Car from 'lucide-react-native/icons/car';
+import CarFront from 'lucide-react-native/icons/car-front';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import House from 'lucide-react-native/icons/house';
+import Plane from 'lucide-react-native/icons/plane';
 import Scale from 'lucide-react-native/icons/scale';
+import Scooter from 'lucide-react-native/icons/scooter';
 import Shield from 'lucide-react-native/icons/shield';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Timer from 'lucide-react-native/icons/timer';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import type { Customer } from '../../api/sync';
+import { useLanguage } from '../../language/language';
 import type { Glyph } from '../../ui/Icon';
 import { useContractTerms } from './texts';
 
@@ -26,8 +31,19 @@ export const kindGlyphs: Record<ContractKind, Glyph> = {
   OTHER: Shield,
 };
 
+export const productGlyphs: Record<CoverProduct, Glyph> = {
+  TRAVEL: Plane,
+  RENTAL_CAR: CarFront,
+  MOPED: Scooter,
+};
+
+export const glyphOf = ({ kind, coverProduct }: Contract) =>
+  coverProduct ? productGlyphs[coverProduct] : kindGlyphs[kind];
+
 /** Many portfolios name no product; the kind of insurance then stands in. */
 export function useContractName() {
   const terms = useContractTerms();
-  return ({ product, kind }: Contract) => product ?? terms.kind[kind];
+  const names = coverTerms[useLanguage()].product;
+  return ({ coverProduct, product, kind }: Contract) =>
+    coverProduct ? names[coverProduct] : (product ?? terms.kind[kind]);
 }

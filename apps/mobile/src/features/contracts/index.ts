@@ -1,2 +1,3 @@
-export { kindGlyphs, useContractName } from './contract';
+export { kindGlyphs, productGlyphs, useContractName, type Contract } from './contract';
 export { ContractRow } from './ContractRow';
+export { Coverage } from './Coverage';

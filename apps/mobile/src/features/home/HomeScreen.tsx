@@ -14,6 +14,7 @@ import { OpenClaims } from '../claims';
 import { SignInUnavailable } from '../access';
 import { RoadHelpLink } from '../assistance';
 import { ContractRow } from '../contracts';
+import { DatesThatMatter } from '../dates';
 import { AgencyCard } from './AgencyCard';
 import { useHomeTexts } from './texts';
 import { Tiles } from './Tiles';
@@ -88,6 +89,7 @@ export function HomeScreen() {
         {customer ? (
           <>
             <OpenClaims claims={customer.claims.nodes} />
+            <DatesThatMatter customer={customer} />
             <AgencyCard agency={customer.agency} />
             <FirstContracts contracts={customer.contracts} />
           </>

@@ -4,6 +4,8 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Scale from 'lucide-react-native/icons/scale';
+import ShieldPlus from 'lucide-react-native/icons/shield-plus';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { scaled } from '../../device/font-scale';
@@ -32,12 +34,14 @@ const tiles: Tile[] = [
   { to: 'Legal', glyph: Scale, label: 'legalAdvice' },
 
   // New cover
+  { to: 'BuyCover', glyph: ShieldPlus, label: 'buyCover' },
 
   // Documents
   { to: 'Documents', glyph: FolderOpen, label: 'documents', badge: <UnreadDocuments /> },
   { to: 'SendDocument', glyph: FileUp, label: 'sendDocument' },
 
   // Money
+  { to: 'Accounts', glyph: Wallet, label: 'accounts' },
 ];
 
 export function Tiles() {

@@ -20,7 +20,7 @@ export function useForm<Input extends FieldValues, Output>(
     form: { reset: (values: Input) => void },
   ) => Promise<readonly ApiProblem[]>,
 ) {
-  const { control, handleSubmit, setError, reset, resetField } = useHookForm<
+  const { control, handleSubmit, setError, reset, resetField, trigger } = useHookForm<
     Input,
     unknown,
     Output
@@ -44,6 +44,7 @@ export function useForm<Input extends FieldValues, Output>(
   return {
     control,
     resetField,
+    trigger,
     busy,
     failure,
     submit: () => void handleSubmit((values) => run(() => sendAndMark(values)))(),

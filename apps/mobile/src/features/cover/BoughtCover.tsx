@@ -1,0 +1,92 @@
+import { canWithdraw, hasTag, isRenewalDue, tagColourOn } from '@insurance/domain/cover-rules';
+import { useNavigation } from '@react-navigation/native';
+import { useRefreshWithSync, useSync } from '../../api/sync';
+import { useLiveQuery } from '../../api/use-live-query';
+import { useToday } from '../../api/use-today';
+import { useFormats } from '../../language/language';
+import { Button } from '../../ui/Button';
+import { Section } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import type { Contract } from '../contracts';
+import { LegalDocuments } from './LegalDocuments';
+import { PurchaseQuery } from './operations';
+import { useCoverTerms, useCoverTexts } from './texts';
+
+/** What a contract that was bought in the app needs to say first. */
+export function CoverNotices({ contract }: { contract: Contract }) {
+  const t = useCoverTexts();
+  const terms = useCoverTerms();
+  const format = useFormats();
+  const navigation = useNavigation();
+  const today = useToday();
+  const contracts = useSync().data?.contracts ?? [];
+  const { id: contractId, withdrawnAt, coverProduct, endDate } = contract;
+  const { data, refresh } = useLiveQuery(PurchaseQuery, { contractId });
+  useRefreshWithSync(refresh);
+  const bought = data?.me.purchase;
+
+  if (withdrawnAt) {
+    const received = t('withdrawn', {
+      day: format.dayOf(withdrawnAt),
+      time: format.timeOf(withdrawnAt),
+    });
+    const paidBack = bought?.refundPaidAt ? 'refundPaid' : 'refundDue';
+    const money = bought?.debitState === 'CANCELLED' ? 'debitCancelled' : paidBack;
+    // Until the answer is fresh, the debit still reads as announced.
+    const isKnown = bought && bought.debitState !== 'ANNOUNCED';
+    const refund = isKnown ? ` ${t(money, { amount: format.money(bought.grossCents) })}` : '';
+    return <Notice tone="info" text={received + refund} />;
+  }
+  if (endDate && isRenewalDue(today, contract, contracts)) {
+    return (
+      <Notice tone="warning" text={t('renewalDue', { day: format.day(endDate) })}>
+        <Button
+          kind="secondary"
+          label={t('renew')}
+          onPress={() => navigation.navigate('Renewal', { contractId })}
+        />
+      </Notice>
+    );
+  }
+  if (
+    !coverProduct ||
+    !hasTag(coverProduct) ||
+    !bought ||
+    bought.tag ||
+    contract.status === 'ENDED'
+  )
+    return null;
+  const colour = terms.tagColour[tagColourOn(contract.startDate)];
+  return <Notice tone="info" text={t('tagPending', { colour })} />;
+}
+
+/** The terms as they were accepted, and the way to withdraw for as long as there is one. */
+export function CoverTerms({ contract }: { contract: Contract }) {
+  const t = useCoverTexts();
+  const format = useFormats();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { id: contractId, withdrawableUntil } = contract;
+  const bought = useLiveQuery(PurchaseQuery, { contractId }).data?.me.purchase;
+  return (
+    <>
+      {bought && (
+        <Section title={t('accepted')}>
+          <LegalDocuments {...bought} caption={t('version', { version: bought.version })} />
+        </Section>
+      )}
+      {withdrawableUntil && canWithdraw(today, contract) && (
+        <Stack gap="s">
+          <Text colour="muted">{t('withdrawal', { day: format.day(withdrawableUntil) })}</Text>
+          <Button
+            kind="secondary"
+            label={t('withdraw')}
+            onPress={() => navigation.navigate('Withdraw', { contractId })}
+          />
+        </Stack>
+      )}
+    </>
+  );
+}

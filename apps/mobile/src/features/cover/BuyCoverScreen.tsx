@@ -1,0 +1,82 @@
+import { productRules } from '@insurance/domain/cover-rules';
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Shield from 'lucide-react-native/icons/shield';
+import { useEffect } from 'react';
+import { track } from '../../analytics';
+import { Button } from '../../ui/Button';
+import { LinkRow, RowGroup } from '../../ui/Card';
+import { IconTile } from '../../ui/Icon';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { EmptyState, Loaded } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { productGlyphs } from '../contracts';
+import { useOffers, type Offer } from './operations';
+import { useCoverTerms, useCoverTexts } from './texts';
+
+export function NotSold() {
+  const t = useCoverTexts();
+  const navigation = useNavigation();
+  return (
+    <EmptyState glyph={Shield} title={t('notSold')} body={t('notSoldBody')}>
+      <Button label={t('askAgency')} onPress={() => navigation.navigate('NewMessage')} />
+    </EmptyState>
+  );
+}
+
+function Products({ offers }: { offers: Offer[] }) {
+  const t = useCoverTexts();
+  const terms = useCoverTerms();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Text colour="muted">{t('intro')}</Text>
+      <Stack gap="m">
+        {offers.map(({ product }) => (
+          <RowGroup key={product}>
+            <LinkRow
+              leading={<IconTile glyph={productGlyphs[product]} />}
+              onPress={() => navigation.navigate('Cover', { product })}
+            >
+              <Text strong>{terms.product[product]}</Text>
+              <Text size="small" colour="muted">
+                {t(product, { days: productRules[product].maxDays ?? '' })}
+              </Text>
+            </LinkRow>
+          </RowGroup>
+        ))}
+      </Stack>
+      <RowGroup>
+        <LinkRow
+          leading={<IconTile glyph={MessageCircle} colour="muted" />}
+          onPress={() => navigation.navigate('NewMessage')}
+        >
+          <Text strong>{t('otherCover')}</Text>
+          <Text size="small" colour="muted">
+            {t('otherCoverHint')}
+          </Text>
+        </LinkRow>
+      </RowGroup>
+    </>
+  );
+}
+
+export function BuyCoverScreen() {
+  const t = useCoverTexts();
+  const offers = useOffers();
+  const { refresh } = offers;
+  useEffect(() => {
+    track('purchase_started');
+    void refresh();
+  }, [refresh]);
+  return (
+    <Screen title={t('buyCover')}>
+      <Loaded query={offers}>
+        {({ coverOffers }) =>
+          coverOffers.length > 0 ? <Products offers={coverOffers} /> : <NotSold />
+        }
+      </Loaded>
+    </Screen>
+  );
+}

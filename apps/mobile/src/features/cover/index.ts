@@ -1,0 +1,1 @@
+export { CoverNotices, CoverTerms } from './BoughtCover';

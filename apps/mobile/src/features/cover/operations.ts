@@ -1,0 +1,152 @@
+import { graphql, type ResultOf } from '../../api/graphql';
+import { useLiveQuery } from '../../api/use-live-query';
+import { useLanguage } from '../../language/language';
+
+const OffersQuery = graphql(`
+  query CoverOffers($language: CoverLanguage!) {
+    me {
+      id
+      mandate {
+        id
+        payer
+        maskedIban
+      }
+      coverOffers(language: $language) {
+        product
+        coverage {
+          name
+          limitCents
+          deductibleCents
+        }
+        informationSheetUrl
+        termsUrl
+        needText
+        waiverText
+        consentText
+        renewalText
+        mandateText
+        withdrawalText
+        creditorName
+        creditorId
+      }
+    }
+  }
+`);
+
+export type Offers = ResultOf<typeof OffersQuery>['me'];
+export type Offer = Offers['coverOffers'][number];
+
+/** Legal texts are never taken from the device, where they could be out of date. */
+export function useOffers() {
+  const query = useLiveQuery(OffersQuery, { language: useLanguage() }, { keep: false });
+  return { ...query, data: query.data?.me };
+}
+
+export const PriceQuery = graphql(`
+  query CoverPrice($product: CoverProduct!, $start: Date!, $end: Date) {
+    me {
+      id
+      coverPrice(product: $product, start: $start, end: $end) {
+        price {
+          grossCents
+          taxPercent
+        }
+      }
+    }
+  }
+`);
+
+const quoteOutcome = graphql(`
+  fragment QuoteResult on QuoteOutcome @_unmask {
+    quote {
+      id
+      product
+      start
+      end
+      vehicle
+      netCents
+      taxPercent
+      taxCents
+      grossCents
+      collectOn
+      withdrawableUntil
+    }
+    problems {
+      code
+      path
+    }
+  }
+`);
+
+export type Quote = NonNullable<ResultOf<typeof quoteOutcome>['quote']>;
+
+export const CreateQuote = graphql(
+  `
+    mutation CreateQuote($input: CreateQuoteInput!) {
+      createQuote(input: $input) {
+        ...QuoteResult
+      }
+    }
+  `,
+  [quoteOutcome],
+);
+
+export const QuoteRenewal = graphql(
+  `
+    mutation QuoteRenewal($contractId: ID!) {
+      quoteRenewal(contractId: $contractId) {
+        ...QuoteResult
+      }
+    }
+  `,
+  [quoteOutcome],
+);
+
+export const Purchase = graphql(`
+  mutation Purchase($input: PurchaseInput!) {
+    purchase(input: $input) {
+      contract {
+        id
+        number
+      }
+      problems {
+        code
+        path
+      }
+    }
+  }
+`);
+
+export const PurchaseQuery = graphql(`
+  query PurchaseOfContract($contractId: ID!) {
+    me {
+      id
+      purchase(contractId: $contractId) {
+        id
+        version
+        informationSheetUrl
+        termsUrl
+        tag
+        grossCents
+        collectOn
+        debitState
+        refundPaidAt
+      }
+    }
+  }
+`);
+
+export const Withdraw = graphql(`
+  mutation WithdrawContract($contractId: ID!) {
+    withdrawContract(contractId: $contractId) {
+      contract {
+        id
+        status
+        withdrawnAt
+      }
+      problems {
+        code
+      }
+    }
+  }
+`);

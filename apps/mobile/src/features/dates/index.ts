@@ -1,0 +1,1 @@
+export { DatesThatMatter } from './DatesThatMatter';
