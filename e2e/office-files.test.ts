@@ -37,8 +37,13 @@ async function unlock(dialog, password) {
 
 /** Waits until the first page has been drawn and is not blank. */
 async function expectInk(dialog) {
-  const page = dialog.locator('canvas').first();
-  const spread = async () => (await sharp(await page.screenshot()).stats()).channels[0].stdev;
+  async function spread() {
+    const url = await dialog
+      .locator('canvas')
+      .first()
+      .evaluate((canvas) => canvas.toDataURL());
+    return (await sharp(Buffer.from(url.split(',')[1], 'base64')).stats()).channels[0].stdev;
+  }
   await expect.poll(spread).toBeGreaterThan(2);
 }
 
