@@ -114,7 +114,7 @@ test('check 8, breakdown without location: an address gives a case number, which
   await expect(page.getByRole('textbox', { name: /Place|Where/ })).toHaveValue(
     'B 55 bei Engelskirchen',
   );
-  await page.goBack();
+  await row(page, /close/i).click();
   await button(page, 'Cancel request').click();
   await button(page, 'Yes, cancel').click();
   await expect(shown(page, 'Request cancelled.')).toBeVisible();
@@ -159,6 +159,23 @@ test.describe('with a position', () => {
     await expectAccessible(page, 'help-road-offline');
     await context.setOffline(false);
 
+    async function expectNotSent() {
+      await page.clock.pauseAt(await page.evaluate(() => Date.now() + 7600));
+      await expect(shown(page, 'Your request was not sent')).toBeInViewport();
+      await expect(hotline(page)).toBeInViewport();
+      await page.clock.resume();
+    }
+    const isTheRequest = (request) => request.postData()?.includes('mutation RequestAssistance');
+
+    // No answer comes, and the connection is broken off.
+    await page.route('/graphql', (route) => isTheRequest(route.request()) || route.continue());
+    await row(page, 'Request breakdown help').click();
+    await expect(field(page, 'Address (optional)')).toBeVisible();
+    await Promise.all([page.waitForRequest(isTheRequest), button(page, 'Send request').click()]);
+    await Promise.all([page.waitForEvent('requestfailed', isTheRequest), expectNotSent()]);
+    await expectAccessible(page, 'help-not-sent');
+    await page.unrouteAll();
+
     // The request has to wait for a new token, which comes only after the app has given up.
     const held = Promise.withResolvers();
     let requests = 0;
@@ -169,15 +186,10 @@ test.describe('with a position', () => {
       if (operationName === 'Refresh') return held.resolve(route);
       return route.continue();
     });
-    await row(page, 'Request breakdown help').click();
-    await expect(field(page, 'Address (optional)')).toBeVisible();
+    await button(page, 'Try again').click();
     await button(page, 'Send request').click();
     const refresh = await held.promise;
-    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 7600));
-    await expect(shown(page, 'Your request was not sent')).toBeInViewport();
-    await expect(hotline(page)).toBeInViewport();
-    await page.clock.resume();
-    await expectAccessible(page, 'help-not-sent');
+    await expectNotSent();
     await Promise.all([
       page.waitForResponse((reply) => reply.request().postData()?.includes('query Start')),
       refresh.continue(),
@@ -187,8 +199,7 @@ test.describe('with a position', () => {
     // The next try arrives, and its answer is lost.
     await page.unrouteAll();
     await page.route('/graphql', async (route) => {
-      if (route.request().postDataJSON().operationName !== 'RequestAssistance')
-        return route.continue();
+      if (!isTheRequest(route.request())) return route.continue();
       await route.fetch();
       return route.abort();
     });

@@ -1,6 +1,7 @@
 import { coordinates } from '@insurance/domain/assistance-rules';
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { track } from '../../analytics';
 import type { Position } from '../../device/location/types';
 import { attempt } from '../../device/result';
 import { useVault } from '../../storage/use-vault';
@@ -30,6 +31,7 @@ export function StartClaimRow({ position, address, ...known }: Known) {
     // A full device stores no draft, but the claim can still be reported.
     const params =
       draft.status === 'ok' ? { draftId: draft.value } : { contractId: known.contractId };
+    if (draft.status === 'ok') track('claim_started');
     navigation.navigate('NewClaim', params);
   }
 
