@@ -42,7 +42,10 @@ async function vaultOf({ customerId, ownDevice }: StoredSignIn) {
 
 async function open(stored: StoredSignIn, accessToken?: string) {
   const vault = await vaultOf(stored);
-  if (!vault || !(await restoreLock(stored))) return become({ status: 'unreadable' });
+  if (!vault || !(await restoreLock(stored))) {
+    become({ status: 'unreadable' });
+    return;
+  }
   useSignInUnavailable.setState(false, true);
   const { authorise, close } = createCredentials(stored, accessToken, () => {
     const current = useSession.getState();

@@ -52,7 +52,10 @@ export function usePushToken() {
         )
         .catch(() => (told.current = undefined));
     }
-    if (!isWanted) return tell(null);
+    if (!isWanted) {
+      tell(null);
+      return;
+    }
     if (!told.current) {
       void push.token(channelName).then((result) => {
         if (result.status === 'ok') tell(result.value);
