@@ -1,4 +1,4 @@
-export { openAccountWithoutPassword, setLoginEmail, voidPasswordCodes } from './accounts.ts';
+export { setLoginEmail, voidPasswordCodes } from './accounts.ts';
 export { checkContactCode } from './check-code.ts';
 export { countCodeRequest } from './code-limits.ts';
 export { confirmPassword } from './own-password.ts';
