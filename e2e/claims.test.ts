@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { eachAcceptedType, picture } from '@insurance/test-support/attachments';
 import { signInCustomer } from '@insurance/test-support/clients';
 import { letterPdf } from '@insurance/test-support/documents';
@@ -22,6 +23,23 @@ async function claimsOnServer(demo) {
 }
 const reported = async (demo) =>
   (await claimsOnServer(demo)).filter((claim) => claim.description === description);
+
+async function reportWithOtherIban(demo) {
+  const customer = await signInCustomer(demo.url);
+  const { me } = await customer('{ me { contracts { id } } }');
+  const input = {
+    id: randomUUID(),
+    contractId: me.contracts[0].id,
+    occurredAt: new Date(),
+    place: 'Köln',
+    description,
+    iban: 'AT611904300234573201',
+  };
+  await customer(
+    'mutation ($input: SubmitClaimInput!) { submitClaim(input: $input) { claim { id } } }',
+    { input },
+  );
+}
 
 async function describeEvent(page) {
   await field(page, 'Place').fill('Rheinufer, Köln');
@@ -231,9 +249,12 @@ test('check 6, information request: the answer shows as done, and the clerk deci
   await expect(shown(page, 'Name des Nachbarn').first()).toBeVisible();
 
   await test.step('an IBAN that is not on file is pointed out, and a rejection needs a reason', async () => {
+    await reportWithOtherIban(demo);
     await office.bringToFront();
-    await office.getByRole('link', { name: /Pfeiler/ }).click();
-    await expect(office.getByText('Check this IBAN before you pay')).toBeVisible();
+    await office.getByRole('link', { name: /Ein Ast/ }).click();
+    await expect(office.getByRole('region', { name: 'Report' })).toContainText(
+      /AT61 1904.*DE89 3704.*differs from the account on file/,
+    );
     await button(office, 'Start review').click();
     await expect(office.getByRole('region', { name: 'Report' })).toContainText('In review');
     await expectAccessible(office, 'office-claim-iban');
@@ -246,7 +267,7 @@ test('check 6, information request: the answer shows as done, and the clerk deci
 
   await office.goto('/office?list=waiting');
   await openItem(office, `Claim ${number}`);
-  await expect(office.getByRole('complementary').getByRole('link', { name: /^S-/ })).toHaveCount(2);
+  await expect(office.getByRole('complementary').getByRole('link', { name: /^S-/ })).toHaveCount(3);
   await button(office, 'Settle').click();
   await office.getByLabel('Amount in euros').fill('1.250,50');
   await expect(preview).toContainText('€1,250.50');

@@ -32,7 +32,7 @@ export async function itemOfClaim({ customer, clerk }, claimId) {
     `{ customer(id: "${customer.customerId}") { claims(first: 100) { nodes { id workItemId } } } }`,
   );
   const { workItemId } = file.claims.nodes.find(({ id }) => id === claimId);
-  const query = `{ workItem(id: "${workItemId}") { id state version claim { iban ibanOnFile } } }`;
+  const query = `{ workItem(id: "${workItemId}") { id state since version claim { iban ibanOnFile } } }`;
   return (await clerk(query)).workItem;
 }
 

@@ -132,7 +132,10 @@ test('a file that the server lacks is named, and the claim is not stored without
 test('a request pushes, the answer returns the claim to review, and a settlement ends it', async () => {
   await registerPushToken(customer);
   const claim = await newClaim();
+  const { since } = await itemOf(claim);
+  api.advance(1);
   await act(claim, 'START_REVIEW');
+  expect(await itemOf(claim)).toMatchObject({ state: 'NEEDS_ACTION', since });
   const asked = await act(claim, 'REQUEST_INFORMATION', { items: [' Rechnung ', 'Foto'] });
   expect(asked.workItem.state).toBe('WAITING');
   expect((await fresh(claim)).state).toBe('INFO_REQUESTED');

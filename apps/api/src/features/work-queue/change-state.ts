@@ -30,7 +30,9 @@ export async function raiseWorkItem(
     .insertInto('work_items')
     .values({
       customer_id: customerId,
-      agency_id: desk ? null : db.selectFrom('customers').select('agency_id').where('id', '=', customerId),
+      agency_id: desk
+        ? null
+        : db.selectFrom('customers').select('agency_id').where('id', '=', customerId),
       desk,
       urgent,
       kind,
@@ -53,12 +55,7 @@ export async function raiseWorkItem(
  * Finds an item, of `kind` if that is given, and locks it until the transaction ends. Lock it before
  * its subject, as the customer does.
  */
-export async function lockWorkItem(
-  { db }: Transaction,
-  staff: Staff,
-  id: string,
-  kind?: WorkKind,
-) {
+export async function lockWorkItem({ db }: Transaction, staff: Staff, id: string, kind?: WorkKind) {
   const item = await db
     .selectFrom('work_items')
     .select([
@@ -87,9 +84,11 @@ export async function advanceWorkItem(
   if (item.version !== seenVersion) throw refusal('CHANGED_MEANWHILE');
   const state = stateAfter(item.state, action);
   if (!state) throw refusal('NOT_ALLOWED');
+  // Work that was begun but still needs action keeps its place in the queue.
+  const keepsPlace = state === 'NEEDS_ACTION' && item.state === state;
   await db
     .updateTable('work_items')
-    .set({ state, since: now, version: item.version + 1 })
+    .set({ state, since: keepsPlace ? undefined : now, version: item.version + 1 })
     .where('id', '=', item.id)
     .execute();
 }

@@ -37,7 +37,10 @@ export const DateInput: DateInputComponent = (props) => {
 
   function open() {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...picker, is24Hour: true });
+    if (Platform.OS === 'android') {
+      DateTimePickerAndroid.open({ ...picker, is24Hour: true });
+      return;
+    }
     // iOS reports only changes, so the value that it starts on could not be chosen otherwise.
     if (!unfolded) onChange(start);
     setUnfolded(!unfolded);

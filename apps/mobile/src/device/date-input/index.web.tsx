@@ -3,7 +3,7 @@ import type { DateInputComponent } from './types';
 
 /** The browser's own field, which can be typed into in the order that its user writes dates. */
 export const DateInput: DateInputComponent = ({ ref, style, ...props }) => {
-  const { paddingHorizontal, paddingVertical, lineHeight, ...shared } = style;
+  const { paddingHorizontal, paddingVertical, ...shared } = style;
   return (
     <input
       ref={ref as Ref<HTMLInputElement>}
@@ -21,11 +21,11 @@ export const DateInput: DateInputComponent = ({ ref, style, ...props }) => {
         ...(shared as CSSProperties),
         paddingInline: paddingHorizontal as number,
         paddingBlock: paddingVertical as number,
-        lineHeight: `${lineHeight}px`,
         width: '100%',
         boxSizing: 'border-box',
         borderStyle: 'solid',
-        fontFamily: 'system-ui, sans-serif',
+        fontFamily:
+          '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
         appearance: 'none',
       }}
     />

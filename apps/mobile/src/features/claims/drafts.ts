@@ -51,6 +51,13 @@ export function newDraft(id: string, known: Partial<ClaimDraft>): ClaimDraft {
   };
 }
 
+/** Each change starts the draft's days afresh. */
+export const changed = (draft: ClaimDraft, part: Partial<ClaimDraft>): ClaimDraft => ({
+  ...draft,
+  ...part,
+  savedAt: Date.now(),
+});
+
 type Known = Pick<ClaimDraft, 'contractId' | 'occurredAt' | 'place' | 'description' | 'files'>;
 
 /**
@@ -77,12 +84,12 @@ function watchDrafts(work: Shelf) {
   let drafts = read();
   return {
     current: () => drafts,
-    subscribe(changed: () => void) {
+    subscribe: (notify: () => void) => {
       drafts = read();
       return work.subscribe((key) => {
         if (!key.startsWith(draftKey(''))) return;
         drafts = read();
-        changed();
+        notify();
       });
     },
   };

@@ -32,7 +32,10 @@ export function DecisionDialog({ decision, claim, work, onSend, onClose }: Decis
   const { data: words, error } = readTyped(decision, typed);
 
   function send() {
-    if (words) return onSend(words);
+    if (words) {
+      onSend(words);
+      return;
+    }
     const found = problemsOf(error);
     setProblems(found);
     form.current?.querySelector<HTMLElement>(`[name=${found[0]?.path[0]}]`)?.focus();

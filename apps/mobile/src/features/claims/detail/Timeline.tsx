@@ -1,11 +1,10 @@
 import { isCustomersStep } from '@insurance/domain/claim-rules';
 import { space } from '@insurance/tokens';
 import { View } from 'react-native';
-import { scaled } from '../../../device/font-scale';
 import { useFormats } from '../../../language/language';
 import { Section } from '../../../ui/Card';
 import { Stack } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { fontOf, Text } from '../../../ui/Text';
 import { makeStyles } from '../../../ui/theme';
 import { AttachmentList } from '../../files';
 import { useClaimWords } from '../claim';
@@ -51,7 +50,9 @@ export function Timeline({ claim }: { claim: Claim }) {
           return (
             <View key={event.id} role="listitem" style={styles.entry}>
               <View style={styles.rail}>
-                <View style={[styles.dot, index === 0 && styles.latest]} />
+                <View style={styles.firstLine}>
+                  <View style={[styles.dot, index === 0 && styles.latest]} />
+                </View>
                 {!isFirstStep && <View style={styles.line} />}
               </View>
               <Stack fill gap="s" style={!isFirstStep && styles.words}>
@@ -67,7 +68,8 @@ export function Timeline({ claim }: { claim: Claim }) {
 
 const useStyles = makeStyles((palette) => ({
   entry: { flexDirection: 'row', gap: space.m },
-  rail: { alignItems: 'center', gap: space.xs, paddingTop: scaled(12) - space.m / 2 },
+  rail: { alignItems: 'center' },
+  firstLine: { height: fontOf('body').lineHeight, justifyContent: 'center' },
   dot: {
     width: space.m,
     height: space.m,

@@ -34,7 +34,7 @@ export function Summary({ report, files, onChange }: Props) {
     [2, t('when'), words.moment(report.occurredAt)],
     [2, t('place'), report.place],
     [2, t('description'), report.description],
-    [3, t('title3'), files && (files.map(({ name }) => name).join('\n') || t('noFiles'))],
+    [3, t('files'), files && (files.map(({ name }) => name).join('\n') || t('noFiles'))],
     [4, t('payout'), report.iban ? formatIban(report.iban) : t('notMine')],
   ];
 

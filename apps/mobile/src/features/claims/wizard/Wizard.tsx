@@ -6,7 +6,7 @@ import type { Customer } from '../../../api/sync';
 import { useDraft } from '../../../storage/use-draft';
 import { useVault } from '../../../storage/use-vault';
 import { takesClaims } from '../claim';
-import { claimPlace, draftKey, newDraft, type ClaimDraft, type Step } from '../drafts';
+import { changed, claimPlace, draftKey, newDraft, type ClaimDraft, type Step } from '../drafts';
 import { reportOf } from './answers';
 import { ContractStep } from './ContractStep';
 import { EventStep } from './EventStep';
@@ -31,39 +31,34 @@ export function Wizard({ id, contractId, customer }: Props) {
   const stored = useDraft<ClaimDraft>(claimPlace(id));
   const [unsaved, setUnsaved] = useState(() => newDraft(id, { contractId }));
   const draft = stored.value ?? unsaved;
-  /** How the step was reached, if from the review, to which Next and Back then return. */
-  const [detour, setDetour] = useState<'changing' | 'mending'>();
-
-  // Read afresh, since a form and a button can both change the draft within one render.
-  const latest = () => work.get<ClaimDraft>(draftKey(id)) ?? unsaved;
-  const change = (part: Partial<ClaimDraft>) =>
-    void stored.save({ ...latest(), ...part, savedAt: Date.now() });
+  /** A change link was followed, so Next and Back return to the review. */
+  const [fromReview, setFromReview] = useState(false);
 
   const contracts = customer.contracts.filter(takesClaims);
   const contract = contracts.find((each) => each.id === draft.contractId);
   const setting = contract && { contract, account: customer.bankAccount, timeZone };
-  const step = setting ? draft.step : 1;
-  const report = setting && step === review ? reportOf(draft, setting) : undefined;
+  // An answer can stop fitting, as when the contract is changed to one that began later. Its step
+  // then stands in for the review.
+  const report = setting && draft.step === review ? reportOf(draft, setting) : undefined;
   const mend = report && 'mend' in report ? report.mend : undefined;
+  const step = setting ? (mend ?? draft.step) : 1;
 
-  function goTo(target: Step, how?: typeof detour) {
-    setDetour(how);
+  // Read afresh, since a form and a button can both change the draft within one render.
+  const latest = () => work.get<ClaimDraft>(draftKey(id)) ?? unsaved;
+  const change = (part: Partial<ClaimDraft>) =>
+    void stored.save(changed(latest(), { step, ...part }));
+
+  function goTo(target: Step, returnsToReview: boolean) {
+    setFromReview(returnsToReview);
     if (stored.value) change({ step: target });
     else setUnsaved({ ...unsaved, step: target });
   }
-  const next = () => goTo(detour ? review : ((step + 1) as Step));
-
-  // An answer can stop fitting, as when the contract is changed to one that began later.
-  const sendToMend = useEffectEvent((target: Step) => goTo(target, 'mending'));
-  useEffect(() => {
-    if (mend) sendToMend(mend);
-  }, [mend]);
+  const next = () => goTo(fromReview ? review : ((step + 1) as Step), fromReview);
 
   // The arrow and Android's Back go one step back. Closing, swiping and a browser's Back leave.
-  const stepBack = useEffectEvent(() =>
-    goTo(detour === 'changing' ? review : ((step - 1) as Step)),
-  );
-  const canStepBack = step > 1 || detour === 'changing';
+  const isChanging = fromReview && draft.step !== review;
+  const canStepBack = step > 1 || isChanging;
+  const stepBack = useEffectEvent(() => goTo(isChanging ? review : ((step - 1) as Step), false));
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
@@ -80,10 +75,10 @@ export function Wizard({ id, contractId, customer }: Props) {
     if (!setting || step === 1) return <ContractStep {...{ contracts, draft, change, next }} />;
     if (step !== review) {
       const Question = questions[step];
-      return <Question {...{ draft, setting, change, next }} mending={detour === 'mending'} />;
+      return <Question {...{ draft, setting, change, next }} mending={mend !== undefined} />;
     }
     if (!report || 'mend' in report) return null;
-    return <ReviewStep draft={draft} report={report} onChange={(to) => goTo(to, 'changing')} />;
+    return <ReviewStep draft={draft} report={report} onChange={(to) => goTo(to, true)} />;
   }
 
   return (
