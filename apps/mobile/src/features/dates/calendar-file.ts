@@ -7,8 +7,8 @@ const nineTheDayBefore = 15 * 3600;
 export async function calendarFile({ id, day, title }: { id: string; day: Day; title: string }) {
   const { default: ical } = await import('ical-generator');
   // The library asks for a UUID even where it is given an id, and a phone has no `crypto`.
-  globalThis.crypto ??= {} as Crypto;
-  crypto.randomUUID ??= randomUUID as Crypto['randomUUID'];
+  const host: { crypto?: { randomUUID?: () => string } } = globalThis;
+  (host.crypto ??= {}).randomUUID ??= randomUUID;
   const event = { id, summary: title, allDay: true, start: day, end: addDays(day, 1) };
   const calendar = ical();
   calendar.createEvent(event).createAlarm({ trigger: nineTheDayBefore });
