@@ -45,13 +45,16 @@ export function SyncProvider({ children }: PropsWithChildren) {
   const [round, setRound] = useState(0);
   const [successes, setSuccesses] = useState(0);
 
-  const sync = useCallback(async () => {
-    const answer = await fetchAgain();
-    const received = asReceived(answer);
-    if (answer.error || !received) return;
-    saveSync(cache, received);
-    setSuccesses((count) => count + 1);
-  }, [cache, fetchAgain]);
+  const sync = useCallback(
+    () =>
+      fetchAgain().then((answer) => {
+        const received = asReceived(answer);
+        if (answer.error || !received) return;
+        saveSync(cache, received);
+        setSuccesses((count) => count + 1);
+      }),
+    [cache, fetchAgain],
+  );
 
   const refresh = useCallback(() => {
     setRound((count) => count + 1);

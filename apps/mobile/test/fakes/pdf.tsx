@@ -14,7 +14,6 @@ export default function Pdf({ source, password, onLoadComplete, onError }) {
     if (!isPdf) onError(new Error('Load pdf failed.'));
     else if (locked) onError(new Error('Password required or incorrect password.'));
     else onLoadComplete(1, source.uri);
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- the native view reports once
   }, []);
   return isPdf && !locked && <Text>PDF of {content.length} bytes</Text>;
 }

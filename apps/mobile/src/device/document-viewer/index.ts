@@ -27,6 +27,5 @@ const share: DocumentViewer['share'] = ({ name, mime, content }) =>
 
 export const documentViewer: DocumentViewer = {
   share,
-  openPdf: (title, content) => share({ name: `${title}.pdf`, mime: 'application/pdf', content }),
   removeCopies: () => attempt(removeCopies),
 };

@@ -23,6 +23,5 @@ const share: DocumentViewer['share'] = async ({ name, mime, content }) => {
 
 export const documentViewer: DocumentViewer = {
   share,
-  openPdf: (title, content) => share({ name: `${title}.pdf`, mime: 'application/pdf', content }),
   removeCopies: () => attempt(() => URL.revokeObjectURL(copy)),
 };

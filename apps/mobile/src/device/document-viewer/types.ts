@@ -12,7 +12,6 @@ export interface NamedFile {
 export interface DocumentViewer {
   /** Opens the system's share sheet. A browser without one downloads the file. */
   share(file: NamedFile): Promise<DeviceResult<void>>;
-  openPdf(title: string, content: Bytes): Promise<DeviceResult<void>>;
   /** Removes the readable copies that sharing has left behind. */
   removeCopies(): Promise<DeviceResult<void>>;
 }

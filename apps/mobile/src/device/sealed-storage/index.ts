@@ -51,6 +51,7 @@ export const sealedStorage: SealedStorage = {
     for (const folder of ['files', 'records']) {
       folderOf(store, folder).create({ intermediates: true, idempotent: true });
     }
+    // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- expo-crypto types its keys by their base class
     const cipher = cipherOf(key);
     return { ...recordsOf(store, cipher, folderOf(store, 'records')), ...filesOf(store, cipher) };
   },

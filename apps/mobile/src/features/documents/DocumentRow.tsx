@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Mail from 'lucide-react-native/icons/mail';
-import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useFormats } from '../../language/language';
 import { LinkRow } from '../../ui/Card';
@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text';
 import type { Document } from './operations';
 import { useDocumentTexts } from './texts';
 
-const glyphs = { POLICY: ShieldCheck, INVOICE: ReceiptEuro, LETTER: Mail, UPLOAD: FileUp };
+const glyphs = { POLICY: ShieldCheck, INVOICE: ReceiptText, LETTER: Mail, UPLOAD: FileUp };
 
 interface Props {
   document: Document;
