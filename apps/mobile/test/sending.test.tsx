@@ -123,6 +123,40 @@ test.each([
   expect(await namesReceived(text)).toEqual([files.map(({ name }) => name)]);
 });
 
+test('each accepted type goes with a claim, and with an addition to it', async () => {
+  const files = await eachAcceptedType();
+  const description = 'Mit jeder Art von Datei gemeldet.';
+  await signIn();
+  await openTab('Claims');
+  await press('Report claim');
+  await press(/KF-4100231/, 'radio');
+  await press('Next');
+  await type('Place', 'Köln');
+  await type('Description', description);
+  await press('Next');
+  await attach('Choose files', files);
+  for (const step of [4, 5]) {
+    await press('Next');
+    await expectText(`Step ${step} of 5`);
+  }
+  await press('Send');
+  await expectText('Claim submitted');
+
+  await launch();
+  await openTab('Claims');
+  await press(/Submitted/);
+  await press('Add information');
+  await attach('Choose files', files);
+  await press('Send');
+  await expectText('You added information');
+  const customer = await signInCustomer(demo.url);
+  const { me } = await customer(
+    '{ me { claims(first: 1) { nodes { description attachments { name } } } } }',
+  );
+  const attachments = [...files, ...files].map(({ name }) => ({ name }));
+  expect(me.claims.nodes).toEqual([{ description, attachments }]);
+});
+
 test('a photo over 15 MB goes, and a file that cannot says why and costs nothing else', async () => {
   const huge = await hugePhoto('gross.jpg');
   expect(huge.content.length).toBeGreaterThan(15 * 2 ** 20);

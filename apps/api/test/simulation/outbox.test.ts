@@ -9,6 +9,9 @@ const api = useApi();
 
 const schedules = Number(process.env.SCHEDULES ?? 15);
 const firstSeed = Number(process.env.FIRST_SEED ?? 1);
+const seeds = Array.from({ length: schedules }, (_, index) => firstSeed + index);
+// Restarts between turning a job back into a draft and sending that draft again.
+if (!process.env.SCHEDULES) seeds.push(111);
 
 const submitClaim = mutation('submitClaim', 'SubmitClaimInput', 'claim { id }');
 
@@ -26,7 +29,7 @@ const stored = `
   from written where text like $1 order by text`;
 
 test(
-  `over ${schedules} schedules of faults and restarts, all that is sent arrives exactly once`,
+  `over ${seeds.length} schedules of faults and restarts, all that is sent arrives exactly once`,
   { timeout: 60_000 + schedules * 5000 },
   async () => {
     const expired = await api.customer();
@@ -46,7 +49,7 @@ test(
     const sweep = () => api.sql('delete from files where unattached_since is not null');
     const seen = {};
 
-    for (let seed = firstSeed; seed < firstSeed + schedules; seed++) {
+    for (const seed of seeds) {
       await api.sql('delete from rate_limits');
       if (seed % 100 === 0) tokens.valid = await api.customer();
       // A claim takes only so many additions.

@@ -59,7 +59,7 @@ interface Sending {
 export function sendForm(path: string, form: FormData, { headers, onProgress, signal }: Sending) {
   type Reply = { status: number; body: string; retryAfterSeconds?: number };
   return new Promise<Reply>((resolve, reject) => {
-    if (signal.aborted) return reject(new Error('The upload was cancelled'));
+    if (signal.aborted) throw new Error('The upload was cancelled');
     const request = new XMLHttpRequest();
     const abort = () => request.abort();
     let timer = setTimeout(abort, stallSeconds * 1000);

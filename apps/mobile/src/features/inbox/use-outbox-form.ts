@@ -27,13 +27,14 @@ export function useOutboxForm<Values extends object, Output, Input>(
 ) {
   const { place, schema, kind, toInput, onQueued } = options;
   const outbox = useOutbox();
-  const draft = useDraft<object>(place);
+  const draft = useDraft<Partial<WithFiles>>(place);
   const isAttaching = useIsAttaching(place);
   const [queueFailed, setQueueFailed] = useState(false);
   const blank = { ...options.blank, ...noFiles } as Values;
   const initial = { ...blank, ...draft.value } as DefaultValues<Values>;
 
   const form = useForm(schema, initial, async (values, { reset }) => {
+    const files = draft.value?.files;
     const job = { id: randomUUID(), input: toInput(values), files, lane: place };
     const queued = await attempt(() => outbox.enqueue(kind, { ...job, draftKey: recordOf(place) }));
     setQueueFailed(queued.status !== 'ok');
@@ -50,7 +51,6 @@ export function useOutboxForm<Values extends object, Output, Input>(
   const control = form.control as unknown as Control<WithFiles>;
   const ids = useController({ control, name: 'attachmentIds' });
   const filesField = useController({ control, name: 'files' }).field;
-  const files: LocalFile[] = filesField.value;
   function onChange(changed: LocalFile[]) {
     filesField.onChange(changed);
     ids.field.onChange(changed.map(({ id }) => id));
@@ -71,7 +71,7 @@ export function useOutboxForm<Values extends object, Output, Input>(
     busy: form.busy,
     isAttaching,
     isDeviceFull: queueFailed || draft.saveFailed,
-    attachments: { place, files, onChange },
+    attachments: { place, files: filesField.value, onChange },
     attachmentError: ids.fieldState.error,
   };
 }
