@@ -47,7 +47,8 @@ test('a clerk clears the queue by keyboard, and can switch the keys off', async 
   await expect(page.getByText('Open the first item')).toHaveCSS('color', 'rgb(255, 255, 255)');
   await expectAccessible(page, 'office-queue');
 
-  const waiting = Number(await listLink(page, 'Waiting').locator('span').textContent());
+  const countOf = async (list) => Number(await listLink(page, list).locator('span').textContent());
+  const [open, waiting] = [await countOf('Needs action'), await countOf('Waiting')];
 
   await page.keyboard.press('j');
   await expect(heading(page, oldest)).toBeFocused();
@@ -64,13 +65,13 @@ test('a clerk clears the queue by keyboard, and can switch the keys off', async 
   await expect(heading(page, second)).toBeFocused();
   await expect(listLink(page, 'Waiting')).toHaveText(`Waiting ${waiting + 1}`);
   await page.keyboard.press('e');
-  await expect(heading(page, 'All caught up')).toBeVisible();
+  await expect(listLink(page, 'Needs action')).toHaveText(`Needs action ${open - 2}`);
 
   await listLink(page, 'Done').click();
   await openItem(page, second);
   await expect(replyField(page)).toBeHidden();
   await button(page, 'Reopen').click();
-  await expect(listLink(page, 'Needs action')).toHaveText('Needs action 1');
+  await expect(listLink(page, 'Needs action')).toHaveText(`Needs action ${open - 1}`);
 
   await button(page, 'Keyboard shortcuts').click();
   await page.getByRole('switch').uncheck();

@@ -42,6 +42,8 @@ alter table work_items
   ) stored;
 drop index work_items_agency_id_state_since_id_idx;
 create index on work_items (queue, state, rank, id);
+-- On the indexed column, so that counting a queue need not visit its rows.
+alter policy insurance_clerk on work_items using (queue = (select current_agency()::text));
 
 -- Like allow_clerk: the sub-select sees only the customers for whom the desk has an item.
 create procedure allow_desk(desk text, privileges text, target regclass) language plpgsql as $$
