@@ -5,6 +5,15 @@ import { button, field, heading, openTab, row, shown, signIn } from './support/a
 import { storedIn, untilInstalled } from './support/browser-storage.ts';
 import { expectAccessible, test } from './support/fixtures.ts';
 
+/** Encrypting takes a moment, which a test would otherwise not give it before leaving the page. */
+async function typeDraft(page, text) {
+  const workRecords = async () => (await storedIn(page)).workRecords;
+  await expect(field(page, 'Message')).toBeVisible();
+  const before = await workRecords();
+  await field(page, 'Message').fill(text);
+  await expect.poll(workRecords).toBeGreaterThan(before);
+}
+
 test('after one sync, all opens without a network, and none of it is stored readably', async ({
   page,
   context,
@@ -45,7 +54,7 @@ test('after one sync, all opens without a network, and none of it is stored read
     await openTab(page, 'Inbox');
     await row(page, thread.subject).click();
     await expect(shown(page, thread.messages.nodes[0].body)).toBeVisible();
-    await field(page, 'Message').fill('Entwurf aus dem Funkloch');
+    await typeDraft(page, 'Entwurf aus dem Funkloch');
 
     await page.goto('/documents');
     await page.getByRole('radio', { name: 'Letters' }).click();
@@ -86,7 +95,7 @@ test('a browser that is not the customer’s own keeps only the app’s code', a
   // Until now it was, and a draft waits there since that sign-in ran out.
   await signIn(page, '10000001', { ownDevice: true });
   await page.goto('/inbox/new');
-  await field(page, 'Message').fill('Entwurf von gestern');
+  await typeDraft(page, 'Entwurf von gestern');
   await context.clearCookies();
   await page.reload();
   await expect(field(page, 'Password')).toBeVisible();

@@ -8,10 +8,13 @@ export const storedIn = (page) =>
 
     const databases = (await indexedDB.databases()).map(({ name }) => name).sort();
     const values = [];
+    let workRecords = 0;
     for (const name of databases) {
       const database = await done(indexedDB.open(name));
       for (const store of database.objectStoreNames) {
-        values.push(...(await done(database.transaction(store).objectStore(store).getAll())));
+        const all = await done(database.transaction(store).objectStore(store).getAll());
+        values.push(...all);
+        if (name === 'sealed.work' && store === 'records') workRecords = all.length;
       }
       database.close();
     }
@@ -23,6 +26,7 @@ export const storedIn = (page) =>
     return {
       databases,
       cached,
+      workRecords,
       local: Object.keys(localStorage),
       files: values.map(({ name }) => name).filter((name) => name?.startsWith('documents/')),
       keysExtractable: values
