@@ -1,5 +1,5 @@
 import { radii, space } from '@insurance/tokens';
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -54,7 +54,7 @@ export function Tiles() {
         <Pressable
           key={to}
           role="button"
-          onPress={() => navigation.navigate(to as never)}
+          onPress={() => navigation.dispatch(CommonActions.navigate(to))}
           style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
         >
           <Icon glyph={glyph} colour="brand" size={26} />
