@@ -29,7 +29,12 @@ module.exports = {
       name: 'domain-does-no-io',
       comment: 'Add a library here only if it is free of I/O and runs on a phone.',
       from: { path: '^packages/domain/', pathNot: tests },
-      to: { pathNot: ['^packages/domain/', npm(['(@types/)?luxon', 'libphonenumber-js', 'zod'])] },
+      to: {
+        pathNot: [
+          '^packages/domain/',
+          npm(['(@types/)?luxon', 'ibantools', 'libphonenumber-js', 'zod']),
+        ],
+      },
     },
     {
       name: 'features-meet-at-index',

@@ -44,7 +44,9 @@ describe.skipIf(!postgresUrl)('two processes of serve', () => {
     const database = cleanUp.adopt(await createTestDatabase(), ({ drop }) => drop());
     const data = ['--data', cleanUp.adopt(await temporaryFolder(), removeFolder)];
     const directory = cleanUp.use(
-      await startDirectory([{ uid: 'portal', departmentNumber: '5', userPassword: portalPassword }]),
+      await startDirectory([
+        { uid: 'portal', departmentNumber: '5', userPassword: portalPassword },
+      ]),
     );
     const variables = { DATABASE_URL: database.url, LOG_LEVEL: 'debug', ...directory.variables };
     sql = (text) => runSql(database.url, text);

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import '../src/features/accident-statement/pdf/render-statement';
 import { amend, sign, unsign } from '../src/features/accident-statement/statement';
 import { expectText, launch, press, signIn, type, usePhone } from './phone';
 

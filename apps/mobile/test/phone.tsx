@@ -3,6 +3,8 @@ import { startDemo } from '@insurance/test-support/demo';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../src/app/App';
+// Compiled now, since on a cold cache that takes longer than a test waits for a screen.
+import '../src/app/later-screens';
 import { useSession } from '../src/session/session';
 import { wipeVault } from '../src/storage/vault';
 import { disk } from './fakes/file-system';

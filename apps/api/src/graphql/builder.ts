@@ -72,7 +72,9 @@ export interface Outcome<Result> {
 }
 
 /** Runs a use case and turns its refusal into data. */
-export async function outcome<Result>(useCase: () => Promise<Result | undefined>): Promise<Outcome<Result>> {
+export async function outcome<Result>(
+  useCase: () => Promise<Result | undefined>,
+): Promise<Outcome<Result>> {
   try {
     return { result: await useCase(), problems: [] };
   } catch (error) {

@@ -114,6 +114,8 @@ export const StartQuery = graphql(`
         id
         type
         claimId
+        contractId
+        documentId
         threadId
       }
     }

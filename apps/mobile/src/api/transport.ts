@@ -25,29 +25,50 @@ function unreachable(interrupted: boolean, cause?: unknown) {
 }
 
 /**
- * All traffic to the API goes through here, on React Native's own networking. The deadline also
- * covers reading the body; Android's client has none of its own.
+ * All traffic to the API goes through this module, on React Native's own networking. The deadline
+ * also covers reading the body; Android's client has none of its own.
  */
-export async function send<Body>(
+async function exchange<Body>(
   path: string,
-  init: RequestInit,
+  { seconds, ...init }: RequestInit & { seconds: number },
   read: (response: Response) => Promise<Body>,
-): Promise<{ status: number; body: Body }> {
+  failure: (interrupted: boolean, cause: unknown) => Error,
+) {
   const url = apiUrl() + path;
   const deadline = new AbortController();
-  const timer = setTimeout(() => deadline.abort(), deadlineSeconds * 1000);
+  const timer = setTimeout(() => deadline.abort(), seconds * 1000);
   init.signal?.addEventListener('abort', () => deadline.abort());
   try {
     const response = await fetch(url, { ...init, signal: deadline.signal });
-    const body = await read(response);
-    setOnline(true);
-    return { status: response.status, body };
+    return { status: response.status, body: await read(response) };
   } catch (cause) {
-    throw unreachable(deadline.signal.aborted, cause);
+    throw failure(deadline.signal.aborted, cause);
   } finally {
     clearTimeout(timer);
   }
 }
+
+export async function send<Body>(
+  path: string,
+  init: RequestInit,
+  read: (response: Response) => Promise<Body>,
+) {
+  const reply = await exchange(path, { ...init, seconds: deadlineSeconds }, read, unreachable);
+  setOnline(true);
+  return reply;
+}
+
+/** Enough for one bar of signal. */
+const slowestBytesPerSecond = 10_000;
+
+/** Unlike a request, a file has time by its size, and failing does not mark the app offline. */
+export const fetchFile = (path: string, sizeBytes: number) =>
+  exchange(
+    path,
+    { seconds: deadlineSeconds + sizeBytes / slowestBytesPerSecond },
+    async (response) => new Uint8Array(await response.arrayBuffer()),
+    (_interrupted, cause) => new Unreachable('The download broke off', { cause }),
+  );
 
 interface Sending {
   headers: Record<string, string>;
@@ -92,4 +113,3 @@ export function sendForm(path: string, form: FormData, { headers, onProgress, si
 }
 
 export const asText = (response: Response) => response.text();
-export const asBytes = async (response: Response) => new Uint8Array(await response.arrayBuffer());

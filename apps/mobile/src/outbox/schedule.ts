@@ -1,6 +1,6 @@
 import { fileGone, type Job, type JobFile, type Tries } from './job';
 
-export const pace = {
+const pace = {
   uploadsAtOnce: 2,
   firstWaitSeconds: 2,
   longestWaitSeconds: 300,

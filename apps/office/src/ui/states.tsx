@@ -59,7 +59,11 @@ export function Stale({ live: { data, failure } }: { live: Live<unknown> }) {
   );
 }
 
-export function ShowMore({ pages }: { pages: Live<{ hasMore: boolean }> & { showMore: () => void } }) {
+export function ShowMore({
+  pages,
+}: {
+  pages: Live<{ hasMore: boolean }> & { showMore: () => void };
+}) {
   const t = useTexts();
   if (!pages.data?.hasMore) return null;
   return (

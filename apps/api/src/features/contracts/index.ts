@@ -1,2 +1,2 @@
-export { contractById, contractsOfCustomer, type ContractRow } from './queries.ts';
+export { contractById, contractsOfCustomer } from './queries.ts';
 export { Contract, CoverageLineType, CoverProduct } from './customer-schema.ts';

@@ -74,6 +74,3 @@ export const coverSettings = z.strictObject({
   }),
   products: z.partialRecord(z.enum(coverProducts), product),
 });
-
-export type CoverSettings = z.output<typeof coverSettings>;
-export type ProductSettings = z.output<typeof product>;

@@ -4,9 +4,10 @@ import type { Tables } from '../../db/tables.ts';
 
 export const maxFound = 20;
 
-type Customers = (db: QueryCreator<Tables>, queue: Slots<{ queue: string }>) => ReturnType<
-  typeof ofAgency
->;
+type Customers = (
+  db: QueryCreator<Tables>,
+  queue: Slots<{ queue: string }>,
+) => ReturnType<typeof ofAgency>;
 
 const ofAgency = (db: QueryCreator<Tables>, { queue }: Slots<{ queue: string }>) =>
   db.selectFrom('customers').select('id as customerId').where('agency_id', '=', queue);
@@ -15,7 +16,11 @@ const ofDesk: Customers = (db, { queue }) =>
   db
     .selectFrom('customers')
     .select('id as customerId')
-    .where('id', 'in', db.selectFrom('work_items').select('customer_id').where('queue', '=', queue));
+    .where(
+      'id',
+      'in',
+      db.selectFrom('work_items').select('customer_id').where('queue', '=', queue),
+    );
 
 const readsOver = (customers: Customers) => ({
   byId: defineRead((db, slots: Slots<{ queue: string; id: string }>) =>

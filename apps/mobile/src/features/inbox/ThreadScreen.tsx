@@ -8,6 +8,7 @@ import { useClient } from 'urql';
 import { request } from '../../api/client';
 import { graphql } from '../../api/graphql';
 import { useRefreshWithSync, useSync } from '../../api/sync';
+import { ThreadQuery } from '../../api/thread-query';
 import { useList } from '../../api/use-list';
 import { keyboard } from '../../device/keyboard';
 import type { ScreenProps } from '../../routes';
@@ -19,42 +20,6 @@ import { Composer } from './Composer';
 import { places, useReturnToDraft } from './drafts';
 import { useOutgoing, type Outgoing } from './outgoing';
 import { useInboxTexts } from './texts';
-
-const ThreadQuery = graphql(`
-  query Thread($id: ID!, $after: String) {
-    me {
-      id
-      thread(id: $id) {
-        id
-        subject
-        unread
-        messages(first: 30, after: $after) {
-          nodes {
-            id
-            sender
-            authorName
-            body
-            sentAt
-            attachments {
-              id
-              name
-              mime
-              sizeBytes
-            }
-            receipt {
-              category
-              contractNumber
-            }
-          }
-          pageInfo {
-            hasNextPage
-            endCursor
-          }
-        }
-      }
-    }
-  }
-`);
 
 const MarkRead = graphql(`
   mutation MarkRead($messageId: ID!) {

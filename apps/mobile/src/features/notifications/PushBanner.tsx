@@ -12,12 +12,13 @@ import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useUiTexts } from '../../ui/texts';
 import { makeStyles } from '../../ui/theme';
+import { newsOf, type News } from './news';
 import { useNotificationTexts } from './texts';
 import { usePushToken } from './use-push-token';
 import { usePushes } from './use-pushes';
 
 interface BannerProps {
-  about: 'message' | 'claimInfoRequested' | 'claimDecided';
+  about: News['about'];
   onOpen: () => void;
   onClose: () => void;
 }
@@ -45,39 +46,25 @@ function Banner({ about, onOpen, onClose }: BannerProps) {
   );
 }
 
-/** Shows a push that arrives while the app is open, until its thread is read or it is closed. */
+/** Shows a push that arrives while the app is open, until it is opened, read or closed. */
 export function PushBanner() {
   const navigation = use(NavigationContainerRefContext);
   const threads = useSync().data?.threads.nodes;
-  const [threadId, setThreadId] = useState<string>();
-  const [claim, setClaim] = useState<{ id: string; about: BannerProps['about'] }>();
+  const [news, setNews] = useState<News>();
   usePushToken();
-  usePushes((payload) => {
-    if (payload.type === 'message' && typeof payload.threadId === 'string') {
-      setThreadId(payload.threadId);
-    }
-    const { type: about, claimId: id } = payload;
-    if ((about === 'claimInfoRequested' || about === 'claimDecided') && typeof id === 'string') {
-      setClaim({ id, about });
-    }
-  });
+  usePushes((payload) => setNews((shown) => newsOf(payload) ?? shown));
 
-  if (claim) {
-    const close = () => setClaim(undefined);
-    const open = () => {
-      close();
-      navigation?.navigate('Claim', { id: claim.id });
-    };
-    return <Banner about={claim.about} onOpen={open} onClose={close} />;
+  if (!news) return null;
+  const { about, screen, params } = news;
+  if (about === 'message' && !threads?.some(({ id, unread }) => id === params.id && unread > 0)) {
+    return null;
   }
-  if (!threads?.some(({ id, unread }) => id === threadId && unread > 0)) return null;
-  return (
-    <Banner
-      about="message"
-      onOpen={() => navigation?.navigate('Thread', { id: threadId })}
-      onClose={() => setThreadId(undefined)}
-    />
-  );
+  const close = () => setNews(undefined);
+  const open = () => {
+    close();
+    navigation?.navigate(screen, params);
+  };
+  return <Banner about={about} onOpen={open} onClose={close} />;
 }
 
 const useStyles = makeStyles((palette) => ({

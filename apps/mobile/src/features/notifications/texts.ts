@@ -6,6 +6,8 @@ export const useNotificationTexts = defineTexts('notifications', {
     message: 'Your agency has replied.',
     claimInfoRequested: 'Your agency needs something for your claim.',
     claimDecided: 'Your agency has decided on your claim.',
+    contract: 'There is news about one of your contracts.',
+    document: 'You have a new document.',
     open: 'Read',
   },
   de: {
@@ -13,6 +15,8 @@ export const useNotificationTexts = defineTexts('notifications', {
     message: 'Ihre Agentur hat geantwortet.',
     claimInfoRequested: 'Ihre Agentur braucht noch etwas zu Ihrem Schaden.',
     claimDecided: 'Ihre Agentur hat über Ihren Schaden entschieden.',
+    contract: 'Es gibt Neues zu einem Ihrer Verträge.',
+    document: 'Sie haben ein neues Dokument.',
     open: 'Lesen',
   },
 });

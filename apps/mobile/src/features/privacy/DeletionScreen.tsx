@@ -6,7 +6,7 @@ import { useRefreshWithSync } from '../../api/sync';
 import { useOnline } from '../../api/transport';
 import { useLiveQuery } from '../../api/use-live-query';
 import { useFormats, useLanguage } from '../../language/language';
-import { signOut } from '../../session/session';
+import { disableLock, signOut } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { Card, RowGroup, Section } from '../../ui/Card';
 import { Choice } from '../../ui/Choice';
@@ -55,6 +55,7 @@ function Confirm() {
     const { problems } = (await request(client, RequestDeletion, { language })).requestDeletion;
     if (problems.length === 0) {
       useJustRequested.setState(true, true);
+      await disableLock();
       await signOut();
     }
     return problems;

@@ -33,7 +33,13 @@ export function ItemPanes({ id, clerkId, queueAddress, onPerformed }: ItemPanesP
   const customerFile = item && (
     <>
       <CustomerFile customerId={item.customer.id} />
-      <Button component={Link} href={`/customers/${item.customer.id}`} variant="default" mt="lg" fullWidth>
+      <Button
+        component={Link}
+        href={`/customers/${item.customer.id}`}
+        variant="default"
+        mt="lg"
+        fullWidth
+      >
         {t('wholeFile')}
       </Button>
     </>
