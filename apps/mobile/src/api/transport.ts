@@ -66,7 +66,7 @@ export const fetchFile = (path: string, sizeBytes: number) =>
   exchange(
     path,
     { seconds: deadlineSeconds + sizeBytes / slowestBytesPerSecond },
-    async (response) => new Uint8Array(await response.arrayBuffer()),
+    asBytes,
     (_interrupted, cause) => new Unreachable('The download broke off', { cause }),
   );
 
@@ -113,3 +113,4 @@ export function sendForm(path: string, form: FormData, { headers, onProgress, si
 }
 
 export const asText = (response: Response) => response.text();
+export const asBytes = async (response: Response) => new Uint8Array(await response.arrayBuffer());
