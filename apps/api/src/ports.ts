@@ -50,6 +50,8 @@ export interface FileStore {
   get(key: string): Promise<Readable>;
   /** Succeeds too if there is no such file. */
   remove(key: string): Promise<void>;
+  /** The keys of the files directly in a folder, half-written ones too. */
+  list(folder: string): Promise<string[]>;
 }
 
 /** The insurer's customer portal, which has logins and passwords of its own. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { glob, mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { FileStore } from '../ports.ts';
 
@@ -22,5 +22,7 @@ export function diskFileStore(root: string): FileStore {
     },
     get: async (key) => (await open(join(root, key))).createReadStream(),
     remove: (key) => rm(join(root, key), { force: true }),
+    list: (folder) =>
+      Array.fromAsync(glob('*', { cwd: join(root, folder) }), (name) => `${folder}/${name}`),
   };
 }

@@ -4,3 +4,4 @@ export { signedLink } from './links.ts';
 export { attachmentColumns } from './queries.ts';
 export { removeStoredFiles, sweepUploads } from './sweep.ts';
 export { serveUploads } from './uploads.ts';
+export { uploadsFolder } from './store-upload.ts';

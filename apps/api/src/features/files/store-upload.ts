@@ -13,6 +13,8 @@ import { storedFile } from './queries.ts';
 import type { Received } from './receive.ts';
 import { spend } from './spent-bytes.ts';
 
+export const uploadsFolder = (customerId: string) => `uploads/${customerId}`;
+
 /** A customer, or a clerk with a ticket for that customer. */
 export type Uploader = Extract<Actor, { role: 'customer' | 'link' }>;
 
@@ -34,7 +36,7 @@ async function storeNew({ files, database }: Services, uploader: Uploader, uploa
   const { customerId } = uploader;
   const source = uploader.role === 'customer' ? 'CUSTOMER' : 'INSURER';
   const { mime, sizeBytes, path } = await contentToStore(upload);
-  const key = `uploads/${customerId}/${randomUUID()}.${storedEndings[mime][0]}`;
+  const key = `${uploadsFolder(customerId)}/${randomUUID()}.${storedEndings[mime][0]}`;
   await files.put(key, createReadStream(path).map(spend));
 
   try {

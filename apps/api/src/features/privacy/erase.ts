@@ -5,7 +5,7 @@ import type { Transaction } from '../../db/database.ts';
 import type { Job } from '../../db/jobs.ts';
 import type { Services } from '../../services.ts';
 import { recordAudit } from '../audit/index.ts';
-import { removeStoredFiles } from '../files/index.ts';
+import { removeStoredFiles, uploadsFolder } from '../files/index.ts';
 import { erasureRules, type Scope } from './erasure-rules.ts';
 
 // No restricted role may delete a receipt, so these jobs run as the tables' owner, and each
@@ -39,30 +39,46 @@ async function applyRules({ db, now, enqueue }: Transaction, zone: string, subje
   }
 }
 
-export const eraseAccount: Job<Services, { customerId: string; id: string; threadIds: string[] }> =
-  {
-    name: 'erase-account',
-    retries: 16,
-    run: ({ database, insurer }, { customerId, id, threadIds }) =>
-      database.transaction(owner, async (tx) => {
-        const open = await tx.db
-          .updateTable('deletion_requests')
-          .set({ erased_at: tx.now })
-          .where('customer_id', '=', customerId)
-          .where('id', '=', id)
-          .where('erased_at', 'is', null)
-          .returning('id')
-          .executeTakeFirst();
-        if (!open) return;
-        await applyRules(tx, insurer.timeZone, {
-          customerId,
-          threadIds,
-          first: true,
-          erasedAt: tx.now,
-        });
-        await recordAudit(tx, { action: 'ACCOUNT_ERASED', customerId, subjectId: id });
-      }),
-  };
+/** A crash during an upload can leave a file that no row knows of. */
+async function removeStrays({ db, enqueue }: Transaction, customerId: string, stored: string[]) {
+  const rows = await db
+    .selectFrom('files')
+    .select('key')
+    .where('customer_id', '=', customerId)
+    .execute();
+  const known = new Set(rows.map(({ key }) => key));
+  const keys = stored.filter((key) => !known.has(key));
+  if (keys.length > 0) enqueue(removeStoredFiles, { keys });
+}
+
+interface Request {
+  customerId: string;
+  id: string;
+  threadIds: string[];
+}
+
+export const eraseAccount: Job<Services, Request> = {
+  name: 'erase-account',
+  retries: 16,
+  async run({ database, insurer, files }, { customerId, id, threadIds }) {
+    const stored = await files.list(uploadsFolder(customerId));
+    await database.transaction(owner, async (tx) => {
+      const open = await tx.db
+        .updateTable('deletion_requests')
+        .set({ erased_at: tx.now })
+        .where('customer_id', '=', customerId)
+        .where('id', '=', id)
+        .where('erased_at', 'is', null)
+        .returning('id')
+        .executeTakeFirst();
+      if (!open) return;
+      const subject = { customerId, threadIds, first: true, erasedAt: tx.now };
+      await applyRules(tx, insurer.timeZone, subject);
+      await removeStrays(tx, customerId, stored);
+      await recordAudit(tx, { action: 'ACCOUNT_ERASED', customerId, subjectId: id });
+    });
+  },
+};
 
 const customersPerJob = 100;
 

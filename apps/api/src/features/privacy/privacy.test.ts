@@ -181,6 +181,7 @@ test('after erasure only what the law keeps is left, and that goes when its time
   const chat = await writeWithFile(customer, 'ERASE-chat');
   await writeWithFile(customer, 'KEEP-letter');
   await uploadFile(api.url, customer, pdf('ERASE-unsent'), { name: 'ERASE-unsent.pdf' });
+  await api.services.files.put(`uploads/${customerId}/left-by-a-crash.pdf`, pdf('ERASE-stray'));
   await requestAssistance(customer, { address: 'ERASE-place' });
   await requestLegalAdvice(customer, { topic: 'ERASE-dispute' });
   await changeAddress(customer, { street: 'ERASE-street 1' });
