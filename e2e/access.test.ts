@@ -79,7 +79,10 @@ test('a browser keeps the sign-in only if it is the customer’s own', async ({ 
   await expectNewTabToShow('Your insurance, always at hand');
 });
 
-test('an ended sign-in leads to Sign in, and the unsent message waits', async ({ page, demo }) => {
+test('an ended sign-in leads to Sign in, and the unsent message then goes', async ({
+  page,
+  demo,
+}) => {
   await signIn(page);
   await button(page, 'Message').click();
   await field(page, 'Message').fill('Noch nicht fertig');
@@ -93,8 +96,12 @@ test('an ended sign-in leads to Sign in, and the unsent message waits', async ({
   await field(page, 'Password').fill('demo-passwort-1');
   await field(page, 'Password').press('Enter');
 
-  await button(page, 'Message').click();
-  await expect(field(page, 'Message')).toHaveValue('Noch nicht fertig');
+  const customer = await signInCustomer(demo.url);
+  const timesSent = async () =>
+    (await customer('{ me { threads { nodes { subject } } } }')).me.threads.nodes.filter(
+      ({ subject }) => subject === 'Noch nicht fertig',
+    ).length;
+  await expect.poll(timesSent).toBe(1);
 });
 
 test.describe('on a German device', () => {

@@ -2,7 +2,9 @@
 export const storedIn = (page) =>
   page.evaluate(async () => {
     const done = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      new Promise(
+        (resolve) => (request.onsuccess = request.onerror = () => resolve(request.result)),
+      );
     const asText = (_key, value) =>
       value instanceof ArrayBuffer ? new TextDecoder().decode(value) : value;
 
@@ -10,7 +12,11 @@ export const storedIn = (page) =>
     const values = [];
     let workRecords = 0;
     for (const name of databases) {
-      const database = await done(indexedDB.open(name));
+      // Opening a database that was deleted just now must not create it again.
+      const opening = indexedDB.open(name);
+      opening.onupgradeneeded = () => opening.transaction.abort();
+      const database = await done(opening);
+      if (!database) continue;
       for (const store of database.objectStoreNames) {
         const all = await done(database.transaction(store).objectStore(store).getAll());
         values.push(...all);

@@ -150,7 +150,7 @@ export async function startSession<Problem>(
     const ownDevice = !secrets.mayBeShared || rememberDevice === true;
     const stored = { customerId, refreshToken, ownDevice };
     await storeSignIn('sign-in', stored);
-    handSettingsTo(customerId);
+    handSettingsTo(customerId, { lasting: ownDevice });
     await open(stored, accessToken);
     nameThisDevice();
   }
