@@ -23,6 +23,7 @@ const theme = createTheme({
   components: {
     Button: { defaultProps: { variant: 'filled' } },
     ActionIcon: { defaultProps: { variant: 'subtle', size: sizes.target } },
+    Checkbox: { defaultProps: { color: 'var(--brand)', iconColor: 'var(--onBrand)' } },
   },
 });
 
