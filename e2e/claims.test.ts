@@ -88,6 +88,10 @@ test('check 4, offline claim: it is a draft, then queued, and submitted once bac
     await synced;
     await context.setOffline(true);
     await page.goto('/');
+    await expect(row(page, /Draft.*Not sent/)).toContainText(
+      / · .*Motorhaube.*Saved on .+ at \d+:\d\d/,
+    );
+    await expectAccessible(page, 'app-claim-draft');
     await row(page, /Draft.*Not sent/).click();
     await expect(shown(page, 'Your claim has not been sent')).toBeVisible();
     expect(await reported(demo)).toEqual([]);

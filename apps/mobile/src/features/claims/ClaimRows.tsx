@@ -1,4 +1,5 @@
 import { claimRules, whoseTurn } from '@insurance/domain/claim-rules';
+import { cleanLine } from '@insurance/domain/text';
 import { claimStateTones, type Tone } from '@insurance/tokens';
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
@@ -28,6 +29,8 @@ export interface Entry {
   /** Whose turn it is. */
   next?: string;
   detail?: string;
+  /** What tells a draft from the others, also in a brief row. */
+  draft?: { saved: string; excerpt: string };
 }
 
 export function useEntries(claims: readonly ClaimSummary[]): Entry[] {
@@ -46,6 +49,7 @@ export function useEntries(claims: readonly ClaimSummary[]): Entry[] {
   const drafts = useClaimDrafts().map((draft): Entry => {
     const count = daysLeft(draft);
     const isDue = count <= claimRules.draftWarningDays;
+    const savedAt = new Date(draft.savedAt).toISOString();
     return {
       id: draft.id,
       opens: 'NewClaim',
@@ -53,6 +57,13 @@ export function useEntries(claims: readonly ClaimSummary[]): Entry[] {
       title: titleFor(draft.contractId),
       chip: { label: t('draft'), tone: isDue ? 'danger' : 'neutral' },
       next: isDue ? t('draftDue', { count }) : t('draftNotSent'),
+      draft: {
+        saved: t('draftSaved', { day: format.dayOf(savedAt), time: format.timeOf(savedAt) }),
+        excerpt: [draft.place, draft.description]
+          .map((text) => cleanLine(text))
+          .filter(Boolean)
+          .join(' · '),
+      },
     };
   });
 
@@ -91,7 +102,7 @@ export function useEntries(claims: readonly ClaimSummary[]): Entry[] {
 
 export function EntryRow({ entry, brief }: { entry: Entry; brief?: boolean }) {
   const navigation = useNavigation();
-  const { id, opens, glyph, title, chip, next, detail } = entry;
+  const { id, opens, glyph, title, chip, next, detail, draft } = entry;
   const open = () =>
     opens === 'Claim'
       ? navigation.navigate('Claim', { id })
@@ -99,6 +110,16 @@ export function EntryRow({ entry, brief }: { entry: Entry; brief?: boolean }) {
   return (
     <LinkRow leading={<IconTile glyph={glyph} />} onPress={open}>
       <Text strong>{title}</Text>
+      {draft?.excerpt ? (
+        <Text size="small" numberOfLines={2}>
+          {draft.excerpt}
+        </Text>
+      ) : null}
+      {draft && (
+        <Text size="small" colour="muted" figures>
+          {draft.saved}
+        </Text>
+      )}
       {!brief && detail && (
         <Text size="small" colour="muted" figures>
           {detail}

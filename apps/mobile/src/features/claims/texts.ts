@@ -13,6 +13,7 @@ export const useClaimTexts = defineTexts('claims', {
     allClaims: 'All claims',
     moment: '{{day}}, {{time}}',
     draft: 'Draft',
+    draftSaved: 'Saved on {{day}} at {{time}}',
     draftNotSent: 'Not sent. Open it to carry on.',
     draftDue_one: 'Not sent. It will be deleted within a day unless you carry on.',
     draftDue_other: 'Not sent. It will be deleted in {{count}} days unless you carry on.',
@@ -37,6 +38,7 @@ export const useClaimTexts = defineTexts('claims', {
     allClaims: 'Alle Schäden',
     moment: '{{day}}, {{time}} Uhr',
     draft: 'Entwurf',
+    draftSaved: 'Gespeichert am {{day}} um {{time}} Uhr',
     draftNotSent: 'Nicht gesendet. Öffnen Sie ihn, um fortzufahren.',
     draftDue_one: 'Nicht gesendet. Er wird binnen eines Tages gelöscht, wenn Sie nicht fortfahren.',
     draftDue_other:
