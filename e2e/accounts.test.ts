@@ -111,6 +111,10 @@ test('changes to the profile wait for the clerk, who sees old beside new', async
   await request({ 'Street and house number': 'Lindenallee 5', Postcode: '5066' });
   await expect(shown(page, 'Enter the 5 digits')).toBeVisible();
   await expectAccessible(page, 'app-edit-address');
+  await back(page);
+  await row(page, 'Kastanienhof 27').click();
+  await expect(field(page, 'Street and house number')).toHaveValue('Lindenallee 5');
+  await expect(field(page, 'Your password')).toHaveValue('');
   await request({ Postcode: '50667' });
   await expect(shown(page, 'Your agency has your request')).toBeVisible();
   await expectAccessible(page, 'app-change-pending');

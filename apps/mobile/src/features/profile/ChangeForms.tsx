@@ -4,12 +4,13 @@ import {
   emailForm,
   phoneForm,
 } from '@insurance/domain/profile-forms';
-import type { ComponentProps } from 'react';
-import type { Control, Path } from 'react-hook-form';
+import { useEffect, useEffectEvent, type ComponentProps } from 'react';
+import { useWatch, type Control, type Path } from 'react-hook-form';
 import { useClient } from 'urql';
 import { request } from '../../api/client';
 import { useInsurer } from '../../api/insurer';
 import type { Customer } from '../../api/sync';
+import { useDraft } from '../../storage/use-draft';
 import { Submit } from '../../ui/forms/Submit';
 import { TextField } from '../../ui/forms/TextField';
 import type { ApiProblem } from '../../ui/forms/use-action';
@@ -57,10 +58,25 @@ export function AddressForm({ customer: { address }, settle }: FormProps) {
     city: address.city ?? '',
     country: address.country,
   };
-  const form = useForm(addressForm, { ...onFile, password: '' }, (input) =>
-    request(client, ChangeAddress, { input }).then(settle),
-  );
+  const draft = useDraft<typeof onFile>('profile-address');
+  const form = useForm(addressForm, { ...onFile, ...draft.value, password: '' }, async (input) => {
+    const answer = await request(client, ChangeAddress, { input });
+    if (answer.outcome.problems.length === 0) void draft.discard();
+    return settle(answer);
+  });
   const { control } = form;
+
+  // The fields are named one by one, so that the password is never stored.
+  const [street, postcode, city, country] = useWatch({
+    control,
+    name: ['street', 'postcode', 'city', 'country'],
+  });
+  const keep = useEffectEvent((typed: typeof onFile) => {
+    const isChanged = JSON.stringify(typed) !== JSON.stringify(onFile);
+    void (isChanged ? draft.save(typed) : draft.discard());
+  });
+  useEffect(() => keep({ street, postcode, city, country }), [street, postcode, city, country]);
+
   return (
     <>
       <TextField control={control} name="street" kind="street" label={t('street')} />
