@@ -102,6 +102,31 @@ test('check 8, breakdown without location: an address gives a case number, which
     'href',
     'https://www.openstreetmap.org/search?query=B%2055%20bei%20Engelskirchen',
   );
+
+  await test.step('a case without help is closed only after a question, and by no key', async () => {
+    const moves = [];
+    desk.on('request', (sent) => sent.postData()?.includes('moveWorkItem') && moves.push(sent));
+    const question = desk.getByRole('dialog', { name: 'Close without sending help?' });
+    await desk.keyboard.press('e');
+    await button(desk, 'Close without help…').click();
+    await expect(question).toContainText(`No help has been sent for case ${number}, and Anna`);
+    await expect(button(desk, 'Keep the case open')).toBeFocused();
+    await expectAccessible(desk, 'help-desk-close');
+    await desk.keyboard.press('e');
+    await desk.keyboard.press('Enter');
+    await expect(question).toBeHidden();
+    expect(moves).toEqual([]);
+
+    await button(desk, 'Close without help…').click();
+    await button(desk, 'Close without help').click();
+    await expect(desk.getByText('Item of Anna Lindner marked as done.')).toBeVisible();
+    expect(moves).toHaveLength(1);
+    await desk.goBack();
+    await expect(heading(desk, `Accident · ${number}`)).toBeVisible();
+    await button(desk, 'Reopen').click();
+    await expect(button(desk, 'Close without help…')).toBeVisible();
+  });
+
   await desk.getByLabel('Minutes until help arrives').fill('35');
   await expectAccessible(desk, 'help-desk');
   await desk.keyboard.press('Enter');
@@ -121,6 +146,9 @@ test('check 8, breakdown without location: an address gives a case number, which
   await expect(queueOf(desk).getByRole('link', { name: `Cancelled · ${number}` })).toBeVisible({
     timeout: 10_000,
   });
+  await openItem(desk, `Cancelled · ${number}`);
+  await desk.keyboard.press('e');
+  await expect(desk.getByText('Item of Anna Lindner marked as done.')).toBeVisible();
   await desk.close();
 });
 
@@ -234,6 +262,10 @@ test('legal advice reaches the legal desk, and without cover the agency is asked
   await page.getByLabel('Day', { exact: true }).fill(DateTime.now().plus({ days: 2 }).toISODate());
   await button(page, 'Send request').click();
   await expect(shown(page, /Its ID is R-\d{6}/)).toBeVisible();
+  await expect(
+    shown(page, /^We will call \+49 ?171 ?3920011 on .+ at about 0?0:00\.$/),
+  ).toBeVisible();
+  await expectAccessible(page, 'help-legal-sent');
 
   const desk = await openDesk(context, 'recht@lindenhof.example');
   await openItem(desk, 'Mieterhöhung');

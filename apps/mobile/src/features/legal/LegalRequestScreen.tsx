@@ -23,6 +23,7 @@ import { useForm } from '../../ui/forms/use-form';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useUiTexts } from '../../ui/texts';
+import { Callback } from './Callback';
 import { useLegalTexts } from './texts';
 
 const RequestLegalAdvice = graphql(`
@@ -31,6 +32,8 @@ const RequestLegalAdvice = graphql(`
       legalRequest {
         id
         number
+        callbackPhone
+        callbackAt
       }
       problems {
         code
@@ -42,7 +45,13 @@ const RequestLegalAdvice = graphql(`
 
 type Values = z.input<ReturnType<typeof legalRequestForm>>;
 
-function RequestForm({ onSent }: { onSent: (number: string) => void }) {
+interface Sent {
+  number: string;
+  callbackPhone: string;
+  callbackAt: string | null;
+}
+
+function RequestForm({ onSent }: { onSent: (sent: Sent) => void }) {
   const t = useLegalTexts();
   const client = useClient();
   const writeId = useWriteId();
@@ -65,7 +74,7 @@ function RequestForm({ onSent }: { onSent: (number: string) => void }) {
       .requestLegalAdvice;
     if (legalRequest) {
       void draft.discard();
-      onSent(legalRequest.number);
+      onSent(legalRequest);
     }
     return problems;
   });
@@ -115,16 +124,17 @@ function RequestForm({ onSent }: { onSent: (number: string) => void }) {
 export function LegalRequestScreen({ navigation }: ScreenProps<'LegalRequest'>) {
   const t = useLegalTexts();
   const ui = useUiTexts();
-  const [number, setNumber] = useState<string>();
+  const [sent, setSent] = useState<Sent>();
   return (
     <Screen title={t('request')}>
-      {number ? (
+      {sent ? (
         <>
-          <Notice tone="success" text={t('received', { number })} />
+          <Notice tone="success" text={t('received', { number: sent.number })} />
+          <Callback phone={sent.callbackPhone} at={sent.callbackAt} />
           <Button label={ui('close')} onPress={() => navigation.popTo('Legal')} />
         </>
       ) : (
-        <RequestForm onSent={setNumber} />
+        <RequestForm onSent={setSent} />
       )}
     </Screen>
   );

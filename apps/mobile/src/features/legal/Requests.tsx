@@ -9,6 +9,7 @@ import { Row, Stack } from '../../ui/Stack';
 import { QueryStatus } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useUiTexts } from '../../ui/texts';
+import { Callback } from './Callback';
 import { useLegalTexts } from './texts';
 
 const RequestsQuery = graphql(`
@@ -60,13 +61,7 @@ export function Requests({ isCovered }: { isCovered: boolean }) {
                 <Chip label={t(status)} tone={tones[status]} />
               </Row>
               <Text strong>{topic}</Text>
-              {status === 'OPEN' && (
-                <Text colour="muted">
-                  {at
-                    ? t('callbackAt', { phone, day: format.dayOf(at), time: format.timeOf(at) })
-                    : t('callbackSoon', { phone })}
-                </Text>
-              )}
+              {status === 'OPEN' && <Callback phone={phone} at={at} />}
             </Stack>
           </Card>
         ),

@@ -1,3 +1,4 @@
 export { CaseSheet } from './CaseSheet.tsx';
+export { CloseUnanswered } from './CloseUnanswered.tsx';
 export { Dispatch } from './Dispatch.tsx';
-export { caseFields, summariseCase } from './queries.ts';
+export { caseFields, isUnanswered, summariseCase } from './queries.ts';

@@ -31,6 +31,10 @@ type Case = NonNullable<CaseItem['assistanceCase']>;
 export const positionOf = ({ lat, lng }: Case) =>
   lat === null || lng === null ? null : coordinates(lat, lng);
 
+/** A case for which no help was sent, and which the customer has not cancelled. */
+export const isUnanswered = ({ assistanceCase: help }: CaseItem) =>
+  help !== null && !help.helpExpectedAt && !help.cancelledAt;
+
 export function mapLink({ lat, lng, address }: Case) {
   const place =
     lat !== null

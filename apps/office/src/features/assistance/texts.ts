@@ -22,6 +22,12 @@ export const useTexts = defineTexts('assistance', {
     dispatch: 'Help is on its way',
     correct: 'Correct the time',
     preview: 'The customer will read: help is on its way, expected at about {{time}}.',
+    close: 'Close without help…',
+    closeTitle: 'Close without sending help?',
+    closeWarning:
+      'No help has been sent for case {{caseNumber}}, and {{name}} has not cancelled it. If you close it, the app will say “Case closed”.',
+    closeAnyway: 'Close without help',
+    keepOpen: 'Keep the case open',
   },
   de: {
     details: 'Angaben zum Fall',
@@ -42,5 +48,11 @@ export const useTexts = defineTexts('assistance', {
     dispatch: 'Hilfe ist unterwegs',
     correct: 'Zeit korrigieren',
     preview: 'In der App steht dann: Hilfe ist unterwegs, erwartet gegen {{time}}.',
+    close: 'Ohne Hilfe schließen …',
+    closeTitle: 'Schließen, ohne Hilfe zu schicken?',
+    closeWarning:
+      'Für den Fall {{caseNumber}} wurde keine Hilfe geschickt, und {{name}} hat ihn nicht storniert. Wenn Sie ihn schließen, zeigt die App ihn als abgeschlossen.',
+    closeAnyway: 'Ohne Hilfe schließen',
+    keepOpen: 'Fall offen lassen',
   },
 });

@@ -6,7 +6,7 @@ import { pick, write } from '../../api/client.ts';
 import type { ItemWork } from '../../api/item-work.ts';
 import { useFormats } from '../../ui/i18n.ts';
 import { KeyHint, useShortcut } from '../../ui/shortcuts.tsx';
-import { summaryOf } from './kinds.tsx';
+import { guardedCloseOf, summaryOf } from './kinds.tsx';
 import styles from './page.module.css';
 import { moveMutation, type Item } from './queries.ts';
 import { StateTag } from './StateTag.tsx';
@@ -24,7 +24,7 @@ interface ItemHeaderProps {
 export function ItemHeader({ item, work, headingRef, children }: ItemHeaderProps) {
   const t = useTexts();
   const format = useFormats();
-  const offered = moves.filter(
+  const possible = moves.filter(
     (action) => canMoveByHand(item.kind) && stateAfter(item.state, action),
   );
 
@@ -32,6 +32,9 @@ export function ItemHeader({ item, work, headingRef, children }: ItemHeaderProps
     void work.perform(action, async (seen) =>
       pick(await write(moveMutation, { input: { ...seen, action } }), (data) => data.moveWorkItem),
     );
+  const guardedClose =
+    possible.includes('CLOSE') && guardedCloseOf(item, work, () => move('CLOSE'));
+  const offered = possible.filter((action) => action !== 'CLOSE' || !guardedClose);
   useShortcut('e', () => {
     if (offered.includes('CLOSE')) move('CLOSE');
   });
@@ -61,6 +64,7 @@ export function ItemHeader({ item, work, headingRef, children }: ItemHeaderProps
             {action === 'CLOSE' && <KeyHint keys="E" />}
           </Button>
         ))}
+        {guardedClose}
       </div>
     </header>
   );

@@ -2,7 +2,14 @@ import type { ResultOf } from 'gql.tada';
 import type { ReactNode } from 'react';
 import { graphql } from '../../api/graphql.ts';
 import type { ItemSummary, ItemWork } from '../../api/item-work.ts';
-import { caseFields, CaseSheet, Dispatch, summariseCase } from '../assistance/index.ts';
+import {
+  caseFields,
+  CaseSheet,
+  CloseUnanswered,
+  Dispatch,
+  isUnanswered,
+  summariseCase,
+} from '../assistance/index.ts';
 import {
   ClaimActions,
   claimDetail,
@@ -105,6 +112,8 @@ type Detailed = ResultOf<typeof kindDetails>;
 interface Kind {
   summary: (item: Summarised) => ItemSummary;
   view: (item: Detailed, work: ItemWork) => { timeline: ReactNode; composer: ReactNode };
+  /** Takes the place of "Mark as done" and its key, where closing needs a question first. */
+  guardedClose?: (item: Detailed, work: ItemWork, close: () => void) => ReactNode;
 }
 
 const kinds: Record<Summarised['kind'], Kind> = {
@@ -114,6 +123,8 @@ const kinds: Record<Summarised['kind'], Kind> = {
       timeline: <CaseSheet item={item} />,
       composer: <Dispatch item={item} work={work} />,
     }),
+    guardedClose: (item, work, close) =>
+      isUnanswered(item) && <CloseUnanswered item={item} work={work} onConfirm={close} />,
   },
   LEGAL: {
     summary: summariseLegalRequest,
@@ -164,4 +175,6 @@ const kinds: Record<Summarised['kind'], Kind> = {
 };
 
 export const summaryOf = (item: Summarised) => kinds[item.kind].summary(item);
+export const guardedCloseOf = (item: Detailed, work: ItemWork, close: () => void) =>
+  kinds[item.kind].guardedClose?.(item, work, close);
 export const viewOf = (item: Detailed, work: ItemWork) => kinds[item.kind].view(item, work);
