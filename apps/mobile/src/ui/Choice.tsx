@@ -3,7 +3,8 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { Pressable } from 'react-native';
+import type { Ref } from 'react';
+import { Pressable, type HostInstance } from 'react-native';
 import { RowGroup } from './Card';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
@@ -18,6 +19,7 @@ interface Labelled {
 interface ChoiceProps extends Labelled {
   role: 'checkbox' | 'radio';
   checked: boolean;
+  ref?: Ref<HostInstance>;
   onPress: () => void;
 }
 
@@ -33,10 +35,11 @@ export function pressable(onPress: () => void): { onPress: () => void } {
   return { onPress, ...{ onKeyDown } };
 }
 
-export function Choice({ role, checked, onPress, label, hint }: ChoiceProps) {
+export function Choice({ role, checked, onPress, label, hint, ref }: ChoiceProps) {
   const styles = useStyles();
   return (
     <Pressable
+      ref={ref}
       role={role}
       aria-checked={checked}
       {...pressable(onPress)}
@@ -60,15 +63,20 @@ export interface RadioGroupProps<Value> {
   options: readonly (Labelled & { value: Value })[];
   value: Value;
   onChange: (value: Value) => void;
+  firstOptionRef?: Ref<HostInstance>;
 }
 
-export function RadioGroup<Value extends string>(props: RadioGroupProps<Value>) {
+export function RadioGroup<Value extends string>({
+  firstOptionRef,
+  ...props
+}: RadioGroupProps<Value>) {
   return (
     <Stack role="radiogroup" aria-label={props.label}>
       <RowGroup>
-        {props.options.map(({ value, ...words }) => (
+        {props.options.map(({ value, ...words }, index) => (
           <Choice
             key={value}
+            ref={index === 0 ? firstOptionRef : undefined}
             role="radio"
             checked={value === props.value}
             onPress={() => props.onChange(value)}

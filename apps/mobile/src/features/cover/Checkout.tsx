@@ -68,6 +68,9 @@ function Payment({ order, offer, quote }: Props) {
   const { mandate } = order;
   const { control } = order.form;
   const account = useWatch({ control, name: 'account' });
+  // Errors get the focus in the order in which their fields registered, and these two can appear late.
+  useController({ control, name: 'mandate.iban' });
+  useController({ control, name: 'mandate.accepted' });
   const when = t('debitOn', { amount: money(quote.grossCents), day: day(quote.collectOn) });
   const creditor = { text: offer.mandateText, name: offer.creditorName, id: offer.creditorId };
   return (
