@@ -82,6 +82,54 @@ test('check 10, new short-term policy: ten taps, then its debit reaches the bank
   await expectAccessible(office, 'office-debits');
 });
 
+test('a debit that is with the bank at the withdrawal is explained, and not yet paid back', async ({
+  page,
+  context,
+}) => {
+  await signIn(page);
+  await button(page, 'Buy cover').click();
+  await row(page, 'Travel abroad').click();
+  await day(page, 'Last day').fill(inDays(39));
+  await button(page, 'Continue').click();
+  await choice(page, 'radio', 'Yes, this is my need').click();
+  await page.getByRole('radio').last().click();
+  await order(page).click();
+  await expect(field(page, 'IBAN')).toBeFocused();
+  await choice(page, 'radio', 'Your mandate on file').click();
+  await order(page).click();
+  await expect(choice(page, 'checkbox', 'I accept the terms')).toBeFocused();
+  await choice(page, 'checkbox', 'I accept the terms').click();
+  await order(page).click();
+  await button(page, 'Back to Home').click();
+
+  const office = await context.newPage();
+  await office.setViewportSize(deskViewport);
+  await office.goto('/office/debits');
+  await submitSignIn(office, 'admin@lindenhof.example');
+  await button(office, 'Create bank file').click();
+  await expect(office.getByText('No debit is waiting.')).toBeVisible();
+
+  await page.bringToFront();
+  await row(page, /^Last day to withdraw/).click();
+  await button(page, 'Withdraw from contract').click();
+  await button(page, 'Confirm withdrawal').click();
+  const explained = /€54.00 .*is already with the bank. It will still be taken on .+ pay it back/;
+  await expect(shown(page, explained)).toBeVisible();
+  await button(page, 'Back to the contract').click();
+  await button(page, 'Back').click();
+  await button(page, 'Accounts').click();
+  await expect(shown(page, explained)).toBeVisible();
+  await expect(shown(page, 'You owe nothing.')).toBeVisible();
+  await expectAccessible(page, 'accounts-withdrawn');
+
+  await office.context().clearCookies();
+  await signInToOffice(office, 'koeln@lindenhof.example');
+  await openItem(office, 'Refund a premium');
+  await expect(office.getByText(/You can record the refund from \d/)).toBeVisible();
+  await expect(button(office, 'Record as paid back')).toHaveCount(0);
+  await expectAccessible(office, 'office-refund-later');
+});
+
 test.describe('on a small, dark phone far from Berlin', () => {
   test.use({
     viewport: { width: 320, height: 640 },
@@ -110,6 +158,8 @@ test.describe('on a small, dark phone far from Berlin', () => {
     await expect(shown(page, 'What is not insured?')).toBeVisible();
     await button(page, 'Back').click();
     await order(page).click();
+    await expect(choice(page, 'radio', 'Yes, this is my need')).toBeFocused();
+    await expect(page.getByRole('alert').first()).toBeInViewport();
     await expect(shown(page, 'To order, please accept the terms.')).toBeVisible();
     await expect(shown(page, 'Something is still missing.')).toBeVisible();
     await expectAccessible(page, 'cover-incomplete-large');

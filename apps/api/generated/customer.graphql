@@ -448,6 +448,11 @@ type Customer {
   typedAtRegistration: ProfileValues!
   unreadDocuments: Int!
   unreadMessages: Int!
+
+  """
+  What the bank will still collect for withdrawn contracts. It is then paid back.
+  """
+  withdrawnDebits: [NextDebit!]!
 }
 
 type DataDownload {

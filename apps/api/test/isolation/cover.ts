@@ -51,6 +51,8 @@ export const staff = {
       const contract = await buy(customer);
       await createDebitFile(await api.clerk('admin@lindenhof.example'));
       await withdraw(customer, contract.id);
+      await api.sql(`update debits set state = 'BOOKED'
+        where id in (select charge_id from purchases where contract_id = '${contract.id}')`);
       return (await itemFor(clerk, 'REFUND', contract)).id;
     },
     attempt: ({ clerk }, id) => confirmRefund(clerk, { id, version: 1 }),

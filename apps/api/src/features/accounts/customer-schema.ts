@@ -10,6 +10,7 @@ import {
   entriesOfCustomer,
   mandateOfCustomer,
   nextDebitOfCustomer,
+  withdrawnDebitsOfCustomer,
 } from './queries.ts';
 
 const EntryKind = builder.enumType('AccountEntryKind', { values: entryKinds });
@@ -67,6 +68,11 @@ builder.objectFields('Customer', (t) => ({
     type: NextDebit,
     nullable: true,
     resolve: (customer, _args, { read }) => read.first(nextDebitOfCustomer, customer),
+  }),
+  withdrawnDebits: t.field({
+    type: [NextDebit],
+    description: 'What the bank will still collect for withdrawn contracts. It is then paid back.',
+    resolve: (customer, _args, { read }) => read.all(withdrawnDebitsOfCustomer, customer),
   }),
   mandate: t.field({
     type: Mandate,

@@ -35,6 +35,28 @@ export const nextDebitOfCustomer = defineRead((db, { customerId }: OfCustomer) =
     .limit(sql.lit(1)),
 );
 
+/** Debits that were already with the bank when their contract was withdrawn, by day. */
+export const withdrawnDebitsOfCustomer = defineRead((db, { customerId }: OfCustomer) =>
+  db
+    .selectFrom('debits')
+    .innerJoin('account_entries as charge', (join) =>
+      join
+        .onRef('charge.customer_id', '=', 'debits.customer_id')
+        .onRef('charge.id', '=', 'debits.id'),
+    )
+    .innerJoin('contracts', (join) =>
+      join
+        .onRef('contracts.customer_id', '=', 'charge.customer_id')
+        .onRef('contracts.id', '=', 'charge.contract_id'),
+    )
+    .select(['collect_on as date', sql<number>`sum(debits.amount_cents)`.as('amountCents')])
+    .where('debits.customer_id', '=', customerId)
+    .where('debits.state', '=', sql.lit('FILED' as const))
+    .where('contracts.withdrawn_at', 'is not', null)
+    .groupBy('collect_on')
+    .orderBy('collect_on'),
+);
+
 const latestMandate = (db: QueryCreator<Tables>, { customerId }: OfCustomer) =>
   db
     .selectFrom('mandates')

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Clerk } from '../../db/actors.ts';
 import type { Transaction } from '../../db/database.ts';
 import { idArg } from '../../graphql/pages.ts';
-import { parseInput } from '../../refusal.ts';
+import { parseInput, refusal } from '../../refusal.ts';
 import { bookEntry } from '../accounts/index.ts';
 import { sendPush } from '../notifications/index.ts';
 import { advanceWorkItem, lockWorkItem } from '../work-queue/index.ts';
@@ -56,6 +56,8 @@ export async function issueTag(tx: Transaction, clerk: Clerk, input: WorkInput) 
 export async function confirmRefund(tx: Transaction, clerk: Clerk, input: WorkInput) {
   const { bought, update } = await closeItem(tx, clerk, 'REFUND', input);
   if (bought.refundPaidAt) return;
+  // Paying back what has not been collected would leave the customer owing it.
+  if (bought.debitState !== 'BOOKED') throw refusal('NOT_ALLOWED');
   const { customerId, contractId, grossCents, remittance: text } = bought;
   await update.set({ refund_paid_at: tx.now }).execute();
   await bookEntry(tx, 'PAYMENT', { customerId, contractId, amountCents: -grossCents, text });

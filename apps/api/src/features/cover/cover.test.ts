@@ -50,6 +50,7 @@ const written = async () => ({
 
 async function account(customer = anna) {
   const { me } = await customer(`{ me { balanceCents nextDebit { date amountCents }
+    withdrawnDebits { date amountCents }
     accountEntries(first: 100) { nodes { contractId kind amountCents date } } } }`);
   return { ...me, entries: me.accountEntries.nodes };
 }
@@ -248,6 +249,32 @@ describe('a withdrawal', () => {
       '2039-01-10 PAYMENT 5400',
       '2039-01-05 CHARGE -5400',
     ]);
+  });
+
+  test('between the bank file and the collection is paid back only after that', async () => {
+    const opening = (await account()).balanceCents;
+    const stage = async () => {
+      const { balanceCents, withdrawnDebits } = await account();
+      return [balanceCents - opening, withdrawnDebits];
+    };
+    const atTheBank = [{ date: '2039-01-10', amountCents: 54_00 }];
+    const contract = await buy(anna);
+    await createDebitFile(await administrator());
+    expect(await stage()).toEqual([-54_00, []]);
+    await withdraw(anna, contract.id);
+    expect(await stage()).toEqual([0, atTheBank]);
+
+    const item = await itemFor(await api.clerk(), 'REFUND', contract);
+    const payBack = async () => codesOf([await confirmRefund(await api.clerk(), item)]);
+    expect(await payBack()).toEqual(['NOT_ALLOWED']);
+    await at('2039-01-10T00:00:30+01:00');
+    expect(await payBack()).toEqual(['NOT_ALLOWED']);
+    expect(await stage()).toEqual([0, atTheBank]);
+
+    await bookDebits.run(api.services);
+    expect(await stage()).toEqual([54_00, []]);
+    expect(await payBack()).toEqual(['OK']);
+    expect(await stage()).toEqual([0, []]);
   });
 
   test('is refused for less than a month, and after 14 days', async () => {

@@ -9,6 +9,7 @@ import { useFormats } from '../../language/language';
 import { Button } from '../../ui/Button';
 import { FactRow, RowGroup, Section } from '../../ui/Card';
 import { List } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
 import { BackBar, Frame, ScreenTitle } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { EmptyState } from '../../ui/states';
@@ -21,6 +22,10 @@ const AccountQuery = graphql(`
       id
       balanceCents
       nextDebit {
+        date
+        amountCents
+      }
+      withdrawnDebits {
         date
         amountCents
       }
@@ -48,10 +53,11 @@ const AccountQuery = graphql(`
 
 type Account = ResultOf<typeof AccountQuery>['me'];
 
-function Balance({ balanceCents, nextDebit, mandate }: Account) {
+function Balance({ balanceCents, nextDebit, withdrawnDebits, mandate }: Account) {
   const t = useAccountTexts();
   const { money, day } = useFormats();
-  const meaning = balanceCents < 0 ? 'owed' : balanceCents > 0 ? 'credit' : 'settled';
+  const even = withdrawnDebits.length > 0 ? 'nothingOwed' : 'settled';
+  const meaning = balanceCents < 0 ? 'owed' : balanceCents > 0 ? 'credit' : even;
   return (
     <RowGroup>
       <Stack accessible style={{ padding: space.l }}>
@@ -63,6 +69,14 @@ function Balance({ balanceCents, nextDebit, mandate }: Account) {
         </Text>
         <Text>{t(meaning)}</Text>
       </Stack>
+      {withdrawnDebits.map(({ date, amountCents }) => (
+        <Stack key={date} style={{ padding: space.l }}>
+          <Notice
+            tone="info"
+            text={t('withdrawnDebit', { amount: money(amountCents), day: day(date) })}
+          />
+        </Stack>
+      ))}
       {nextDebit && (
         <FactRow
           label={t('nextDebit')}

@@ -5,6 +5,9 @@ export const useAccountTexts = defineTexts('accounts', {
     accounts: 'Accounts',
     balance: 'Balance of your premium account',
     settled: 'Everything is paid.',
+    nothingOwed: 'You owe nothing.',
+    withdrawnDebit:
+      'The debit of {{amount}} for cover that you withdrew from is already with the bank. It will still be taken on {{day}}. We will then pay it back to you.',
     owed: 'Still to be paid.',
     credit: 'In your favour.',
     nextDebit: 'Next debit',
@@ -24,6 +27,9 @@ export const useAccountTexts = defineTexts('accounts', {
     accounts: 'Beitragskonto',
     balance: 'Stand Ihres Beitragskontos',
     settled: 'Alles ist bezahlt.',
+    nothingOwed: 'Sie schulden uns nichts.',
+    withdrawnDebit:
+      'Die Lastschrift über {{amount}} für Ihren widerrufenen Schutz ist schon bei der Bank. Sie wird am {{day}} noch abgebucht. Danach zahlen wir Ihnen den Betrag zurück.',
     owed: 'Noch zu zahlen.',
     credit: 'Zu Ihren Gunsten.',
     nextDebit: 'Nächste Lastschrift',

@@ -14,6 +14,12 @@ import { LegalDocuments } from './LegalDocuments';
 import { PurchaseQuery } from './operations';
 import { useCoverTerms, useCoverTexts } from './texts';
 
+const afterWithdrawal = {
+  CANCELLED: 'debitCancelled',
+  FILED: 'debitFiled',
+  BOOKED: 'refundDue',
+} as const;
+
 /** What a contract that was bought in the app needs to say first. */
 export function CoverNotices({ contract }: { contract: Contract }) {
   const t = useCoverTexts();
@@ -32,12 +38,13 @@ export function CoverNotices({ contract }: { contract: Contract }) {
       day: format.dayOf(withdrawnAt),
       time: format.timeOf(withdrawnAt),
     });
-    const paidBack = bought?.refundPaidAt ? 'refundPaid' : 'refundDue';
-    const money = bought?.debitState === 'CANCELLED' ? 'debitCancelled' : paidBack;
     // Until the answer is fresh, the debit still reads as announced.
-    const isKnown = bought && bought.debitState !== 'ANNOUNCED';
-    const refund = isKnown ? ` ${t(money, { amount: format.money(bought.grossCents) })}` : '';
-    return <Notice tone="info" text={received + refund} />;
+    if (!bought || bought.debitState === 'ANNOUNCED') return <Notice tone="info" text={received} />;
+    const money = t(bought.refundPaidAt ? 'refundPaid' : afterWithdrawal[bought.debitState], {
+      amount: format.money(bought.grossCents),
+      day: format.day(bought.collectOn),
+    });
+    return <Notice tone="info" text={`${received} ${money}`} />;
   }
   if (endDate && isRenewalDue(today, contract, contracts)) {
     return (

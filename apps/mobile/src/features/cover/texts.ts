@@ -99,6 +99,8 @@ export const useCoverTexts = defineTexts('cover', {
     withdrawnTitle: 'Withdrawal received',
     withdrawn: 'We received your withdrawal on {{day}} at {{time}}.',
     debitCancelled: 'The debit of {{amount}} is cancelled.',
+    debitFiled:
+      'The debit of {{amount}} is already with the bank. It will still be taken on {{day}}. We will then pay it back to you.',
     refundDue: 'We will pay {{amount}} back to you.',
     refundPaid: 'We have paid {{amount}} back to you.',
   },
@@ -198,6 +200,8 @@ export const useCoverTexts = defineTexts('cover', {
     withdrawnTitle: 'Widerruf eingegangen',
     withdrawn: 'Ihr Widerruf ist am {{day}} um {{time}} Uhr bei uns eingegangen.',
     debitCancelled: 'Die Lastschrift über {{amount}} entfällt.',
+    debitFiled:
+      'Die Lastschrift über {{amount}} ist schon bei der Bank. Sie wird am {{day}} noch abgebucht. Danach zahlen wir Ihnen den Betrag zurück.',
     refundDue: 'Wir zahlen Ihnen {{amount}} zurück.',
     refundPaid: 'Wir haben Ihnen {{amount}} zurückgezahlt.',
   },

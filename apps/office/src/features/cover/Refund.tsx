@@ -30,9 +30,18 @@ export function RefundSheet({ item }: { item: PurchaseItem }) {
 }
 
 /** It books money and cannot be undone, so it has no key. */
-export function ConfirmRefund({ work }: { work: ItemWork }) {
+export function ConfirmRefund({ item, work }: { item: PurchaseItem; work: ItemWork }) {
   const t = useTexts();
+  const format = useFormats();
+  const { debitState, collectOn } = subjectOf(item.purchase);
   if (work.state === 'DONE') return null;
+  if (debitState !== 'BOOKED') {
+    return (
+      <div className={styles.actions}>
+        <p>{t('refundLater', { day: format.day(collectOn) })}</p>
+      </div>
+    );
+  }
   const confirm = () =>
     void work.perform('CLOSE', async (input) =>
       pick(await write(confirmRefundMutation, { input }), (data) => data.confirmRefund),

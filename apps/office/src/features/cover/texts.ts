@@ -31,8 +31,9 @@ export const useTexts = defineTexts('cover', {
     collected: 'Collected on {{day}}',
     toCollect: 'With the bank, due on {{day}}',
     paid: 'Paid back on',
-    refundHint:
-      'The debit had already gone to the bank. Once it is collected, have the amount paid back and record that here.',
+    refundHint: 'The debit has been collected. Have the amount paid back and record that here.',
+    refundLater:
+      'Do not pay anything back yet: the debit is with the bank. You can record the refund from {{day}}, once the debit is booked.',
     confirm: 'Record as paid back',
   },
   de: {
@@ -58,7 +59,9 @@ export const useTexts = defineTexts('cover', {
     toCollect: 'Bei der Bank, fällig am {{day}}',
     paid: 'Zurückgezahlt am',
     refundHint:
-      'Die Lastschrift war schon bei der Bank. Lassen Sie den Betrag nach dem Einzug zurückzahlen und tragen Sie das hier ein.',
+      'Die Lastschrift ist eingezogen. Lassen Sie den Betrag zurückzahlen und tragen Sie das hier ein.',
+    refundLater:
+      'Zahlen Sie noch nichts zurück: Die Lastschrift ist bei der Bank. Die Erstattung können Sie ab dem {{day}} eintragen, sobald der Einzug gebucht ist.',
     confirm: 'Als zurückgezahlt eintragen',
   },
 });

@@ -158,7 +158,7 @@ const kinds: Record<Summarised['kind'], Kind> = {
     summary: summariseRefund,
     view: (item, work) => ({
       timeline: <RefundSheet item={item} />,
-      composer: <ConfirmRefund work={work} />,
+      composer: <ConfirmRefund item={item} work={work} />,
     }),
   },
   DELETION: {
