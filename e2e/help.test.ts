@@ -147,6 +147,8 @@ test('check 8, breakdown without location: an address gives a case number, which
     timeout: 10_000,
   });
   await openItem(desk, `Cancelled · ${number}`);
+  // An item takes the focus and starts to listen for keys at the same moment.
+  await expect(heading(desk, `Cancelled · ${number}`)).toBeFocused();
   await desk.keyboard.press('e');
   await expect(desk.getByText('Item of Anna Lindner marked as done.')).toBeVisible();
   await desk.close();
