@@ -156,6 +156,8 @@ test('locked out, a customer resets the password and then looks after their devi
   const newPassword = 'Lindenblüte 2027';
   const statusOf = async (client) => (await client.raw('{ me { id } }')).status;
   await page.goto('/');
+  // The demo's customers arrive later and move the buttons below them.
+  await expect(row(page, 'Anna Lindner')).toBeVisible();
   await button(page, 'Privacy').click();
   await expect(shown(page, 'This is a sample text')).toBeVisible();
   await expectAccessible(page, 'app-statement');
